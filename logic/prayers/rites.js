@@ -1,0 +1,2 @@
+export const RITES = ['mizrach', 'sephardi', 'ashkenazi', 'baladi'];
+export const GENDERS = ['m', 'f'];
