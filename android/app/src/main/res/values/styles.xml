@@ -1,0 +1,18 @@
+<resources xmlns:tools="http://schemas.android.com/tools">
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <!-- Tints the time picker, dialog buttons and text selection handles. -->
+        <item name="colorAccent">@color/accent</item>
+        <item name="colorPrimary">@color/bootsplash_background</item>
+        <!-- Matches the splash screen, so that no white frame precedes a dark theme. -->
+        <item name="android:windowBackground">@color/bootsplash_background</item>
+        <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    </style>
+
+    <style name="BootTheme" parent="Theme.BootSplash">
+        <item name="bootSplashBackground">@color/bootsplash_background</item>
+        <item name="bootSplashLogo">@drawable/bootsplash_logo</item>
+        <item name="darkContentBarsStyle">false</item>
+        <item name="postBootSplashTheme">@style/AppTheme</item>
+    </style>
+</resources>
