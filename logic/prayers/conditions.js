@@ -40,3 +40,11 @@ export function matchesConditions({when, unless}, conditionIds) {
 export function filterDateConditions(conditionIds) {
   return DATE_CONDITION_IDS.filter(id => conditionIds.includes(id));
 }
+
+/** Returns untilSunset or fromSunset if only one date matches, else null. */
+export function getTiming(isDaytimeMatch, isEveningMatch) {
+  if (isDaytimeMatch === isEveningMatch) {
+    return null;
+  }
+  return isDaytimeMatch ? 'untilSunset' : 'fromSunset';
+}

@@ -1,17 +1,10 @@
-import {filterDateConditions, matchesConditions} from './conditions';
+import {filterDateConditions, getTiming, matchesConditions} from './conditions';
 import {selectGenderForm} from './genderForms';
 
 /** Returns the sections of the compiled `prayer` in `rite` or its fallback. */
 export function getRiteSections(prayer, rite) {
   const shownRite = prayer.riteFallbacks[rite] ?? rite;
   return prayer.sections.filter(section => section.rites.includes(shownRite));
-}
-
-function getTiming(isDaytimeMatch, isEveningMatch) {
-  if (isDaytimeMatch === isEveningMatch) {
-    return null;
-  }
-  return isDaytimeMatch ? 'untilSunset' : 'fromSunset';
 }
 
 /** Returns `section` as it is shown, or null if it is hidden. */

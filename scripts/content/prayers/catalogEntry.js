@@ -11,22 +11,29 @@ function isGendered(section) {
   return Boolean(section.gender) || texts.some(text => text.includes('{'));
 }
 
-/** Returns `{[conditionId]: insertNames}` for the named inserts of `sections`. */
-function getInsertNames(sections) {
-  const entries = DATE_CONDITION_IDS.map(conditionId => {
-    const names = sections
-      .filter(section => section.insertName)
-      .filter(section => section.when.flat().includes(conditionId))
-      .filter(section => matchesConditions(section, [conditionId, ...FOOD_IDS]))
-      .map(section => section.insertName);
-    return [conditionId, [...new Set(names)]];
-  });
-  return Object.fromEntries(entries.filter(([, names]) => names.length > 0));
+function isInsertedOn(section, insertId) {
+  return (
+    section.when.flat().includes(insertId) &&
+    matchesConditions(section, [insertId, ...FOOD_IDS])
+  );
+}
+
+/** Returns the named inserts of `sections` as `{name, insertIds}`, in order. */
+function getNamedInserts(sections) {
+  const names = new Set(sections.flatMap(section => section.insertName ?? []));
+  return [...names].map(name => ({
+    name,
+    insertIds: DATE_CONDITION_IDS.filter(insertId =>
+      sections.some(
+        section =>
+          section.insertName === name && isInsertedOn(section, insertId),
+      ),
+    ),
+  }));
 }
 
 /** Returns what the lists need to know of a compiled `prayer`, without text. */
 export function createCatalogEntry(prayer) {
-  const hasNamedInserts = prayer.sections.some(section => section.insertName);
   return {
     title: prayer.title,
     season: prayer.season ?? null,
@@ -36,13 +43,8 @@ export function createCatalogEntry(prayer) {
     genderedRites: RITES.filter(rite =>
       getRiteSections(prayer, rite).some(isGendered),
     ),
-    insertNamesByRite: hasNamedInserts
-      ? Object.fromEntries(
-          RITES.map(rite => [
-            rite,
-            getInsertNames(getRiteSections(prayer, rite)),
-          ]),
-        )
-      : {},
+    insertsByRite: Object.fromEntries(
+      RITES.map(rite => [rite, getNamedInserts(getRiteSections(prayer, rite))]),
+    ),
   };
 }

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
+import {SEASON_IDS} from '../../../logic/calendar/seasons';
 import {CONDITION_IDS} from '../../../logic/prayers/conditions';
 import {GENDERS, RITES} from '../../../logic/prayers/rites';
-
-const SEASON_IDS = ['trees', 'chanukah', 'leaven', 'omer'];
 
 function createChoiceSchema(name, options) {
   return v.picklist(options, issue => `unknown ${name} ${issue.received}`);

@@ -1,0 +1,22 @@
+import {getCatalogEntry} from './prayerCatalog';
+
+/** The number of nights in each season whose prayer changes by the night. */
+export const NIGHT_COUNT_BY_SEASON = {chanukah: 8, omer: 49};
+
+export function isInSeason(prayerId, calendarDay) {
+  return calendarDay.seasonIds.includes(getCatalogEntry(prayerId).season);
+}
+
+export function isOutOfSeason(prayerId, calendarDay) {
+  const isSeasonal = getCatalogEntry(prayerId).season !== null;
+  return isSeasonal && !isInSeason(prayerId, calendarDay);
+}
+
+/** Returns tonight's 1-based number in `season`, or null if it has none. */
+export function getTonightNumber(season, calendarDay) {
+  const nightNumbers = {
+    chanukah: calendarDay.chanukahNightNumber,
+    omer: calendarDay.omerNightNumber,
+  };
+  return nightNumbers[season] ?? null;
+}
