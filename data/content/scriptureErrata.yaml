@@ -13,6 +13,7 @@
 - {verse: Ps.40.10, source: יְהוָה, corrected: יְהֹוָה}
 - {verse: Ps.121.5, source: יְהוָה, corrected: יְהֹוָה}
 - {verse: Ps.144.1, source: יְהוָה, corrected: יְהֹוָה}
+- {verse: 1Sam.2.1, source: בַּיהוָה, corrected: בַּיהֹוָה}
 
 # A qamats qatan is written as a plain qamats.
 - {verse: Ps.4.2, source: חָנֵּנִי, corrected: חׇנֵּנִי}
@@ -34,3 +35,4 @@
 - {verse: Ps.139.15, source: עָצְמִי, corrected: עׇצְמִי}
 - {verse: Ps.145.2, source: בְּכָל, corrected: בְּכׇל}
 - {verse: Ps.150.1, source: בְּקָדְשׁוֹ, corrected: בְּקׇדְשׁוֹ}
+- {verse: Prov.5.21, source: וְכָל, corrected: וְכׇל}

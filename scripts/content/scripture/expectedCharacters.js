@@ -2,10 +2,6 @@
 // space and line break.
 const UNEXPECTED_CHARACTER = /[^א-ת\u05B0-\u05BC\u05BE\u05C1-\u05C3\u05C7 \n]/u;
 
-export function hasOnlyExpectedCharacters(text) {
-  return !UNEXPECTED_CHARACTER.test(text);
-}
-
 /** Throws if the verse's `text` has a character that the app must not print. */
 export function assertExpectedCharacters({
   bookId,
