@@ -1,7 +1,7 @@
-import {formatHebrewNumeral} from '../hebrew/numerals';
+import {formatHebrewNumeral, formatPunctuatedNumeral} from '../hebrew/numerals';
 import {translate} from '../localization/localization';
 
-function formatNumeralRange(first, last) {
+export function formatNumeralRange(first, last) {
   return first === last
     ? formatHebrewNumeral(first)
     : `${formatHebrewNumeral(first)}–${formatHebrewNumeral(last)}`;
@@ -28,4 +28,26 @@ export function formatPortionTitle(portion) {
     : translate('psalms.chapters', {
         chapters: formatNumeralRange(firstChapter, lastChapter),
       });
+}
+
+/** Returns the chapter's title, with the verse unless it is the first. */
+export function formatPosition({chapterNumber, verseNumber = 1}) {
+  return verseNumber === 1
+    ? formatChapterTitle(chapterNumber)
+    : translate('psalms.chapterAndVerse', {
+        chapter: formatHebrewNumeral(chapterNumber),
+        verse: formatHebrewNumeral(verseNumber),
+      });
+}
+
+export function formatMonthDay(hebrewDay) {
+  return translate('psalms.monthDay', {
+    day: formatPunctuatedNumeral(hebrewDay),
+  });
+}
+
+/** Returns the book, chapter and verse: תהילים קכא, ב. */
+export function formatVerseSource({bookId, chapterNumber, verseNumber}) {
+  const book = translate(`scripture.books.${bookId}`);
+  return `${book} ${formatHebrewNumeral(chapterNumber)}, ${formatHebrewNumeral(verseNumber)}`;
 }

@@ -1,0 +1,72 @@
+import {StyleSheet} from 'react-native';
+import {SegmentedButtons} from 'react-native-paper';
+import {useAppTheme} from '../../hooks/useAppTheme';
+import {
+  DISABLED_OPACITY,
+  MAX_SYSTEM_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../styles/tokens';
+
+const PAPER_VERTICAL_PADDING = 9;
+
+/** `options` is `[{value, label}]`. Segments wrap when their labels do not fit. */
+export default function SegmentedControl({
+  options,
+  value,
+  onChange,
+  isDisabled = false,
+  testID,
+}) {
+  const {colors, scaleSize, targetSize} = useAppTheme();
+  const labelStyle = {
+    fontSize: scaleSize(TYPOGRAPHY.label.fontSize + 1),
+    lineHeight: targetSize - 2 * PAPER_VERTICAL_PADDING,
+  };
+  const buttons = options.map(option => ({
+    ...option,
+    accessibilityLabel: option.label,
+    disabled: isDisabled,
+    labelMaxFontSizeMultiplier: MAX_SYSTEM_FONT_SCALE,
+    labelStyle: [
+      styles.label,
+      labelStyle,
+      {color: option.value === value ? colors.onPrimary : colors.text},
+    ],
+    style: styles.segment,
+    testID: `${testID}.${option.value}`,
+  }));
+
+  return (
+    <SegmentedButtons
+      value={value}
+      onValueChange={onChange}
+      buttons={buttons}
+      style={[
+        styles.track,
+        {backgroundColor: colors.primaryContainer},
+        isDisabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {borderRadius: RADIUS.control + 2, flexWrap: 'wrap', padding: 2},
+  // Paper sets the end border and each corner separately.
+  segment: {
+    borderBottomLeftRadius: RADIUS.control,
+    borderBottomRightRadius: RADIUS.control,
+    borderEndWidth: 0,
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+    borderWidth: 0,
+    flex: -1,
+    flexGrow: 1,
+    minWidth: MIN_TARGET_SIZE,
+  },
+  label: {marginHorizontal: -SPACING.sm, maxWidth: 400},
+  disabled: {opacity: DISABLED_OPACITY},
+});

@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {useAppTheme} from '../../hooks/useAppTheme';
+import {
+  FONTS,
+  MAX_SYSTEM_FONT_SCALE,
+  RADIUS,
+  SPACING,
+} from '../../styles/tokens';
+import Icon from '../Icon';
+import Text from '../text/Text';
+
+const FONT_SIZE = 17;
+
+/** `label` is the accessibility label; `trailing` is drawn inside the outline. */
+export default function TextField({
+  label,
+  icon,
+  trailing,
+  errorMessage,
+  style,
+  onFocus,
+  onBlur,
+  testID,
+  ...inputProps
+}) {
+  const {colors, dark, scaleSize, targetSize} = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.outline;
+  const outlineStyle = {
+    backgroundColor: colors.surface,
+    borderColor: errorMessage ? colors.error : validBorderColor,
+  };
+  const inputStyle = {
+    color: colors.text,
+    fontSize: scaleSize(FONT_SIZE),
+    minHeight: targetSize + SPACING.xs,
+  };
+
+  return (
+    <View style={styles.field}>
+      <View style={[styles.outline, outlineStyle]}>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color="textMuted" />
+          </View>
+        )}
+        <TextInput
+          testID={testID}
+          aria-label={label}
+          disableFullscreenUI
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          style={[styles.input, inputStyle, style]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {errorMessage ? (
+        <Text
+          testID={`${testID}.error`}
+          role="alert"
+          aria-live="polite"
+          variant="label"
+          color="error">
+          {errorMessage}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: SPACING.xs},
+  outline: {
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+    borderWidth: 1.5,
+    flexDirection: 'row',
+  },
+  icon: {paddingStart: SPACING.md},
+  input: {
+    flex: 1,
+    fontFamily: FONTS.sans,
+    minWidth: 0,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    // Unlike Text, TextInput does not mirror this value in a right-to-left layout.
+    textAlign: 'right',
+  },
+});

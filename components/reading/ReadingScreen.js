@@ -1,0 +1,133 @@
+import {useImperativeHandle, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
+import {translate} from '../../logic/localization/localization';
+import {SPACING} from '../../styles/tokens';
+import IconButton from '../buttons/IconButton';
+import Header from '../layout/Header';
+import Screen from '../layout/Screen';
+import AutoScrollBar from './AutoScrollBar';
+import AutoScrollButton from './AutoScrollButton';
+import DisplaySheet from './DisplaySheet';
+import ReadingList from './ReadingList';
+import ReadingToolbar from './ReadingToolbar';
+import {useAutoScrollState} from './useAutoScrollState';
+import {useFullScreen} from './useFullScreen';
+
+/**
+ * The reading surface that psalms, prayers and chapter 119 by name share.
+ *
+ * - `rows` is `[{key, type}]`. Memoize it and `renderRow(row)`, or every row
+ *   renders again with the page.
+ * - `listHeader` scrolls with the rows; `pinnedHeader` stays above them.
+ * - A new `listKey` starts a new list, at `initialRowIndex`.
+ * - `paging` is `{previous, next, progressFraction}`, where each side holds the
+ *   props of a PageButton.
+ * - `ref` exposes `scrollToRow(index)`.
+ */
+export default function ReadingScreen({
+  ref,
+  title,
+  subtitle,
+  headerActions,
+  pinnedHeader,
+  listHeader,
+  listKey,
+  rows,
+  renderRow,
+  initialRowIndex,
+  paging,
+  isPinchEnabled = true,
+  onVisibleRowsChange,
+  testID,
+}) {
+  const listRef = useRef(null);
+  const [isFullScreen, setIsFullScreen] = useFullScreen();
+  const [isDisplaySheetVisible, setIsDisplaySheetVisible] = useState(false);
+  const autoScroll = useAutoScrollState();
+  useKeepAwake(isFullScreen || autoScroll.isRunning);
+
+  useImperativeHandle(ref, () => ({
+    scrollToRow: index => listRef.current.scrollToRow(index),
+  }));
+
+  return (
+    <Screen
+      testID={testID}
+      background="readerBackground"
+      isStatusBarHidden={isFullScreen}>
+      {!isFullScreen && (
+        <View onTouchStart={autoScroll.pause}>
+          <Header testIDPrefix={testID} title={title} subtitle={subtitle}>
+            {headerActions}
+            <IconButton
+              testID={`${testID}.displayButton`}
+              icon="format-size"
+              label={translate('common.reading.display')}
+              onPress={() => setIsDisplaySheetVisible(true)}
+            />
+            <IconButton
+              testID={`${testID}.fullScreenButton`}
+              icon="fullscreen"
+              label={translate('common.reading.enterFullScreen')}
+              onPress={() => setIsFullScreen(true)}
+            />
+          </Header>
+        </View>
+      )}
+      {pinnedHeader}
+      <ReadingList
+        key={listKey}
+        ref={listRef}
+        testID={testID}
+        rows={rows}
+        renderRow={renderRow}
+        header={listHeader}
+        initialRowIndex={initialRowIndex}
+        isPinchEnabled={isPinchEnabled}
+        isAutoScrolling={autoScroll.isRunning && !isDisplaySheetVisible}
+        onAutoScrollEnd={paging?.next.onPress ?? autoScroll.close}
+        onAutoScrollPause={autoScroll.pause}
+        onPrevious={paging?.previous.onPress}
+        onNext={paging?.next.onPress}
+        onVisibleRowsChange={onVisibleRowsChange}
+      />
+      {autoScroll.isOpen && (
+        <AutoScrollBar testIDPrefix={testID} onClose={autoScroll.close} />
+      )}
+      {isFullScreen ? (
+        <View style={styles.fullScreenControls}>
+          <AutoScrollButton testIDPrefix={testID} autoScroll={autoScroll} />
+          <IconButton
+            testID={`${testID}.exitFullScreenButton`}
+            icon="fullscreen-exit"
+            color="textMuted"
+            label={translate('common.reading.exitFullScreen')}
+            onPress={() => setIsFullScreen(false)}
+          />
+        </View>
+      ) : (
+        <ReadingToolbar
+          testIDPrefix={testID}
+          paging={paging}
+          autoScroll={autoScroll}
+          onScrollToTop={() => listRef.current.scrollToTop()}
+          onScrollToEnd={() => listRef.current.scrollToEnd()}
+        />
+      )}
+      <DisplaySheet
+        isVisible={isDisplaySheetVisible}
+        onResetTextSize={() => listRef.current.resetTextSize()}
+        onClose={() => setIsDisplaySheetVisible(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullScreenControls: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.sm,
+  },
+});

@@ -1,0 +1,43 @@
+import {Text as NativeText, StyleSheet} from 'react-native';
+import {useAppTheme} from '../../hooks/useAppTheme';
+import {MAX_SYSTEM_FONT_SCALE, TYPOGRAPHY} from '../../styles/tokens';
+
+/**
+ * `variant` names a TYPOGRAPHY entry and `color` a palette role. The size
+ * follows the interface size unless `scale` is given.
+ */
+export default function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  scale,
+  style,
+  ...textProps
+}) {
+  const {colors, uiScale} = useAppTheme();
+  const {fontFamily, fontSize, lineHeight} = TYPOGRAPHY[variant];
+  const sizeFactor = scale ?? uiScale;
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+      style={[
+        isCentered ? styles.centered : styles.startAligned,
+        {
+          color: colors[color],
+          fontFamily,
+          fontSize: fontSize * sizeFactor,
+          lineHeight: Math.round(lineHeight * sizeFactor),
+        },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // In a right-to-left layout, React Native reads 'left' as the start edge.
+  startAligned: {textAlign: 'left', writingDirection: 'rtl'},
+  centered: {textAlign: 'center', writingDirection: 'rtl'},
+});

@@ -1,0 +1,37 @@
+import './enableRtl';
+import './enableLongPressDrag';
+import {AppRegistry, StyleSheet, View} from 'react-native';
+import App from '../App';
+import {name as appName} from '../app.json';
+import clock from './standIns/clock';
+import storage from './standIns/storage';
+
+const rootElement = document.getElementById('root');
+
+const services = {
+  appearance: {
+    setColorScheme: scheme =>
+      rootElement.style.setProperty('color-scheme', scheme),
+  },
+  clock,
+  device: {getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone},
+  keepAwake: {activate() {}, deactivate() {}},
+  random: {getRandomNumber: Math.random},
+  splashScreen: {hide: () => rootElement.classList.remove('splash')},
+  storage,
+};
+
+function Preview() {
+  return (
+    <View dir="rtl" style={styles.frame}>
+      <App services={services} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {flex: 1},
+});
+
+AppRegistry.registerComponent(appName, () => Preview);
+AppRegistry.runApplication(appName, {rootTag: rootElement});

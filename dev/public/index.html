@@ -1,0 +1,85 @@
+<!doctype html>
+<html lang="he" dir="rtl">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, maximum-scale=1, viewport-fit=cover" />
+    <title>כינור</title>
+    <link rel="icon" href="data:," />
+    <style>
+      @font-face {
+        font-family: 'NotoSerifHebrew-Medium';
+        src: url('/assets/assets/fonts/NotoSerifHebrew-Medium.ttf');
+      }
+      @font-face {
+        font-family: 'NotoSerifHebrew-Bold';
+        src: url('/assets/assets/fonts/NotoSerifHebrew-Bold.ttf');
+      }
+      @font-face {
+        font-family: 'Heebo-Regular';
+        src: url('/assets/assets/fonts/Heebo-Regular.ttf');
+      }
+      @font-face {
+        font-family: 'Heebo-Medium';
+        src: url('/assets/assets/fonts/Heebo-Medium.ttf');
+      }
+      @font-face {
+        font-family: 'Heebo-Bold';
+        src: url('/assets/assets/fonts/Heebo-Bold.ttf');
+      }
+      @font-face {
+        font-family: 'MaterialDesignIcons';
+        src: url('/assets/node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        position: relative;
+        user-select: none;
+      }
+      #root.splash {
+        background: #0a4f4a url('/assets/assets/logo.svg') center / 144px
+          no-repeat;
+      }
+      * {
+        scrollbar-width: none;
+        overflow-anchor: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      /* Gesture Handler sets touch-action: none, which blocks touch scrolling. */
+      [style*='touch-action: none']:not([role='slider']) {
+        touch-action: pan-y !important;
+      }
+      /* A desktop browser shows the app in a phone-sized frame. */
+      @media (pointer: fine) and (min-width: 600px) {
+        body {
+          display: flex;
+          align-items: center;
+          justify-content: center;
+          gap: 32px;
+          background: #c9d1ce;
+        }
+        #root {
+          width: 390px;
+          height: min(844px, 100% - 32px);
+          border-radius: 28px;
+          box-shadow: 0 12px 40px #0004;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root" class="splash"></div>
+    <script src="/dev/index.bundle?platform=web&dev=true"></script>
+  </body>
+</html>

@@ -1,0 +1,65 @@
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import Stepper from '../../components/inputs/Stepper';
+import Text from '../../components/text/Text';
+import {useContentWidth} from '../../hooks/useContentWidth';
+import {translate} from '../../logic/localization/localization';
+import {
+  MENORAH,
+  MENORAH_CHAPTER_NUMBER,
+} from '../../logic/psalms/menorahLayout';
+import {getVerses} from '../../logic/psalms/verses';
+import {SPACING} from '../../styles/tokens';
+import MenorahShape from './MenorahShape';
+import MenorahWords from './MenorahWords';
+import {MENORAH_ZOOM, useMenorahZoom} from './useMenorahZoom';
+
+/** Chapter 67: its heading, then a verse on each branch. */
+export default function Menorah() {
+  const width = useContentWidth() - 2 * SPACING.lg;
+  const height = (width * MENORAH.height) / MENORAH.width;
+  const {zoom, changeZoom, zoomStyle, gesture} = useMenorahZoom(width, height);
+  const unitSize = (width * zoom) / MENORAH.width;
+  const [heading, ...verses] = getVerses(MENORAH_CHAPTER_NUMBER);
+
+  return (
+    <View style={styles.container}>
+      <Text variant="scripture" isCentered>
+        {heading.text}
+      </Text>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="reader.menorah"
+          accessible
+          role="img"
+          aria-label={verses.map(verse => verse.text).join(' ')}
+          collapsable={false}
+          style={[styles.viewport, {height}]}>
+          <Animated.View
+            aria-hidden
+            style={[{height: height * zoom, width: width * zoom}, zoomStyle]}>
+            <MenorahShape unitSize={unitSize} />
+            <MenorahWords verses={verses} unitSize={unitSize} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <Stepper
+        testID="reader.menorahZoom"
+        label={translate('reader.menorahSize')}
+        value={zoom}
+        range={MENORAH_ZOOM}
+        onChange={changeZoom}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {gap: SPACING.sm, paddingTop: SPACING.xs},
+  viewport: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,1 @@
+export default {getRandomNumber: () => Math.random()};

@@ -1,0 +1,14 @@
+/** In-memory storage. Each method is a Jest mock, so a test can make it fail. */
+export function createFakeStorage(initialItems = {}) {
+  const items = new Map(Object.entries(initialItems));
+  return {
+    items,
+    getItem: jest.fn(async key => items.get(key) ?? null),
+    setItem: jest.fn(async (key, value) => {
+      items.set(key, value);
+    }),
+    removeItem: jest.fn(async key => {
+      items.delete(key);
+    }),
+  };
+}
