@@ -1,8 +1,7 @@
 import {abs2greg, greg2abs} from '@hebcal/hdate';
 
 export const MINUTE_MS = 60 * 1000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 export const SUNDAY = 1;
 export const SATURDAY = 7;
 
