@@ -20,3 +20,14 @@ export function getTonightNumber(season, calendarDay) {
   };
   return nightNumbers[season] ?? null;
 }
+
+/**
+ * Returns the night that a prayer opens on: tonight, else the last night on the
+ * season's last day, else the first night.
+ */
+export function getInitialNightNumber(season, calendarDay) {
+  const lastNightNumber = calendarDay.seasonIds.includes(season)
+    ? NIGHT_COUNT_BY_SEASON[season]
+    : null;
+  return getTonightNumber(season, calendarDay) ?? lastNightNumber ?? 1;
+}

@@ -75,3 +75,10 @@ export function getSeasonCaption(season, calendarDay) {
       return translate('prayers.trees.caption');
   }
 }
+
+/** Returns the title of tonight's Omer count, or of a night that was picked. */
+export function formatOmerCountTitle(nightNumber, calendarDay) {
+  return calendarDay.omerNightNumber
+    ? getOmerCaption(calendarDay)
+    : translate('prayers.omer.day', {number: nightNumber});
+}

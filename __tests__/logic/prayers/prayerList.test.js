@@ -9,18 +9,11 @@ import {
   moveItem,
   reconcileItems,
 } from '../../../logic/prayers/prayerList';
+import {createPrayerListItems} from '../../../test/createPrayerListItems';
 
 const ORDINARY_DAY = {seasonIds: []};
 const OMER_IN_NISAN = {seasonIds: ['trees', 'omer']};
 const PROPERTY_OPTIONS = {seed: 5787, numRuns: 200};
-
-function createItems(ids, hiddenIds = []) {
-  return ids.map(id =>
-    id.startsWith('divider')
-      ? {id, kind: 'divider'}
-      : {id, kind: 'prayer', prayerId: id, hidden: hiddenIds.includes(id)},
-  );
-}
 
 function getIds(items) {
   return items.map(item => item.id);
@@ -28,7 +21,7 @@ function getIds(items) {
 
 describe('reconcileItems', () => {
   test('gives every prayer, visible, when nothing is stored', () => {
-    expect(reconcileItems([])).toEqual(createItems(PRAYER_IDS));
+    expect(reconcileItems([])).toEqual(createPrayerListItems(PRAYER_IDS));
   });
 
   test('adds the prayers of a later version after any stored list', () => {
@@ -39,12 +32,12 @@ describe('reconcileItems', () => {
     ]);
     fc.assert(
       fc.property(storedIds, fc.subarray(PRAYER_IDS), (ids, hiddenIds) => {
-        const storedItems = createItems(ids, hiddenIds);
+        const storedItems = createPrayerListItems(ids, hiddenIds);
         const newIds = PRAYER_IDS.filter(id => !ids.includes(id));
 
         expect(reconcileItems(storedItems)).toEqual([
           ...storedItems,
-          ...createItems(newIds),
+          ...createPrayerListItems(newIds),
         ]);
       }),
       PROPERTY_OPTIONS,
@@ -53,7 +46,7 @@ describe('reconcileItems', () => {
 
   test('drops unknown and repeated prayers', () => {
     const items = reconcileItems(
-      createItems(['unknown', 'challah', 'challah']),
+      createPrayerListItems(['unknown', 'challah', 'challah']),
     );
 
     expect(getIds(items).sort()).toEqual([...PRAYER_IDS].sort());
@@ -62,12 +55,14 @@ describe('reconcileItems', () => {
   test('drops a sixth divider', () => {
     const dividerIds = [1, 2, 3, 4, 5, 6].map(number => `divider${number}`);
 
-    expect(countDividers(reconcileItems(createItems(dividerIds)))).toBe(5);
+    expect(
+      countDividers(reconcileItems(createPrayerListItems(dividerIds))),
+    ).toBe(5);
   });
 });
 
 describe('editing', () => {
-  const items = createItems(['tzitzit', 'divider1', 'challah']);
+  const items = createPrayerListItems(['tzitzit', 'divider1', 'challah']);
 
   test.each([
     [2, 0, ['challah', 'tzitzit', 'divider1']],
@@ -119,7 +114,7 @@ describe('editing', () => {
 
 describe('arrangePrayerList', () => {
   test('forms no empty group from leading, adjacent or trailing dividers', () => {
-    const items = createItems([
+    const items = createPrayerListItems([
       'divider1',
       'tzitzit',
       'tefillin',
@@ -138,7 +133,7 @@ describe('arrangePrayerList', () => {
   });
 
   test('lists only the prayers in season in auto mode', () => {
-    const items = createItems(['chanukahCandles', 'omerCount']);
+    const items = createPrayerListItems(['chanukahCandles', 'omerCount']);
 
     expect(
       arrangePrayerList(items, {
@@ -153,7 +148,7 @@ describe('arrangePrayerList', () => {
   });
 
   test('lists a prayer out of season in always mode', () => {
-    const {groups} = arrangePrayerList(createItems(['omerCount']), {
+    const {groups} = arrangePrayerList(createPrayerListItems(['omerCount']), {
       calendarDay: ORDINARY_DAY,
       seasonalMode: 'always',
     });
@@ -162,7 +157,7 @@ describe('arrangePrayerList', () => {
   });
 
   test('keeps a hidden prayer hidden in its season', () => {
-    const items = createItems(['omerCount'], ['omerCount']);
+    const items = createPrayerListItems(['omerCount'], ['omerCount']);
 
     expect(
       arrangePrayerList(items, {
@@ -178,7 +173,10 @@ describe('arrangePrayerList', () => {
 });
 
 test('the seasonal prayers exclude a hidden one', () => {
-  const items = createItems([...PRAYER_IDS, 'divider1'], ['treesBlessing']);
+  const items = createPrayerListItems(
+    [...PRAYER_IDS, 'divider1'],
+    ['treesBlessing'],
+  );
 
   expect(getSeasonalPrayerIds(items, OMER_IN_NISAN)).toEqual(['omerCount']);
 });

@@ -34,11 +34,12 @@ function getNamedInserts(sections) {
 
 /** Returns what the lists need to know of a compiled `prayer`, without text. */
 export function createCatalogEntry(prayer) {
+  const ownRites = RITES.filter(rite => !prayer.riteFallbacks[rite]);
   return {
     title: prayer.title,
     season: prayer.season ?? null,
     hasRiteVariants: prayer.sections.some(
-      section => section.rites.length < RITES.length,
+      section => section.rites.length < ownRites.length,
     ),
     genderedRites: RITES.filter(rite =>
       getRiteSections(prayer, rite).some(isGendered),
