@@ -42,7 +42,10 @@ function buildBundle(projectRoot, platform) {
   return bundlePath;
 }
 
-/** Compiles `bundlePath` and returns the size of the bytecode in bytes. */
+/**
+ * Compiles `bundlePath` with the flags of the Gradle and Xcode release builds,
+ * and returns the size of the bytecode in bytes.
+ */
 function compileBytecode(compilerPath, bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(require.resolve(`hermes-compiler/hermesc/${compilerPath}`), [
