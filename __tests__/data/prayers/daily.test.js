@@ -44,6 +44,7 @@ const RITE_CASES = {
       ['mizrach', 'sephardi', 'ashkenazi'],
     ],
     ['the waking request in the singular', 'שתרגילני', ['mizrach']],
+    ['"tashlet" in the waking request', 'ואל תשלט', ['ashkenazi', 'baladi']],
     ['the long list of dangers', 'מעדות שקר', ['sephardi', 'baladi']],
   ],
   torahBlessings: [
@@ -51,6 +52,7 @@ const RITE_CASES = {
     ['"al divrei Torah"', 'וצונו על דברי תורה', ['mizrach', 'baladi']],
     ['Numbers 6:24 without 6:22-23', 'נותן התורה יברכך', ['ashkenazi']],
     ['the daily offering', 'את קרבני לחמי .* יברכך', ['baladi']],
+    ['"kayemet" without "lo"', 'והקרן קימת לעולם', ['sephardi']],
     ['Mishnah Peah', 'אלו דברים שאין', ['sephardi', 'ashkenazi', 'baladi']],
   ],
   tzitzit: [
@@ -85,11 +87,27 @@ const RITE_CASES = {
       'ואהבת .* והיה אם שמע .* ועשו להם ציצת',
       ['mizrach', 'sephardi', 'baladi'],
     ],
+    [
+      'the last words of the Shema repeated',
+      'אמת יהוה אלהיכם אמת',
+      ['mizrach'],
+    ],
+    [
+      'Psalm 32:7 reversed',
+      'תסובבני סלה סלה תסובבני פלט רני תצרני מצר לי סתר אתה',
+      ['baladi'],
+    ],
+    [
+      'Ana BeKoach, Psalm 67 and Exodus 14:19-21 before the priestly blessing',
+      'אנא בכח .* תעלומות למנצח .* ויסע מלאך .* ויבקעו המים יברכך',
+      ['baladi'],
+    ],
     ['"meherah" in Hashkivenu', 'והושיענו מהרה', ['sephardi']],
     ['the confession, then Ana BeKoach', 'אשמנו .* אנא בכח', ['mizrach']],
     ['Adon Olam last', 'אדון עולם .* ולא אירא$', ['sephardi', 'ashkenazi']],
   ],
   intentDeclaration: [
+    ['"et pi" in Hareini', 'מזמן את פי להתפלל', RITES],
     ['Leshem Yichud, then Hareini', '^לשם יחוד .* הריני מקבל עלי', RITES],
   ],
 };

@@ -193,6 +193,15 @@ describe('short prayers', () => {
     expect(rites).toEqual(expected);
   });
 
+  test.each(RITES)(
+    "the women's form of challah in %s ends at the declaration",
+    rite => {
+      expect(getPrayerText('challah', {rite, gender: 'f'})).toMatch(
+        /הרי זו חלה$/,
+      );
+    },
+  );
+
   test('travelersPrayer falls back from baladi to mizrach', () => {
     expect(getPrayerText('travelersPrayer', {rite: 'baladi'})).toBe(
       getPrayerText('travelersPrayer', {rite: 'mizrach'}),

@@ -76,6 +76,12 @@ describe('leavenSearch', () => {
     },
   );
 
+  test('sephardi has the prayer at the burning before the morning annulment', () => {
+    expect(getPrayerText('leavenSearch', {rite: 'sephardi'})).toMatch(
+      createOrderPattern(['שרפת חמץ', 'כשם שאני מבער', 'כל חמירא', 'דארעא$']),
+    );
+  });
+
   test.each([
     ['כל חמירא דאכא', ['mizrach', 'baladi']],
     ['כל חמירא וחמיעא', ['sephardi', 'ashkenazi']],
@@ -88,6 +94,7 @@ describe('leavenSearch', () => {
 describe('treesBlessing', () => {
   test.each([
     ['בעולמו כלום', ['mizrach', 'sephardi', 'baladi']],
+    ['שמחתי באמרים לי', ['mizrach']],
     ['בעולמו דבר', ['ashkenazi']],
     ['ואילנות טובות להנות בהם', ['mizrach', 'sephardi']],
     ['ואילנות טובים להנות בהם', ['ashkenazi']],

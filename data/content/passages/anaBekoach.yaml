@@ -18,6 +18,8 @@ sections:
         יָחִיד גֵּאֶה, לְעַמְּךָ פְנֵה, זוֹכְרֵי קְדֻשָּׁתֶךָ.
         שַׁוְעָתֵנוּ קַבֵּל וּשְׁמַע צַעֲקָתֵנוּ, יוֹדֵעַ תַּעֲלוּמוֹת.
   - id: anaBekoachWhisperInstruction
+    rites: [mizrach, sephardi, ashkenazi]
     instruction: בלחש
   - id: anaBekoachBaruchShem
+    rites: [mizrach, sephardi, ashkenazi]
     text: בָּרוּךְ שֵׁם כְּבוֹד מַלְכוּתוֹ לְעוֹלָם וָעֶד.

@@ -33,7 +33,7 @@ sections:
     heading: ברכת המפיל
   - id: hamapilInstruction
     rites: [mizrach]
-    instruction: ההולכים לישון אחרי חצות הלילה נוהגים לומר את הברכה בלי שם ומלכות
+    instruction: ההולכים לישון אחרי חצות הלילה נוהגים לפתוח ״ברוך המפיל״ ולחתום ״ברוך המאיר״, בלי שם ומלכות
   - id: hamapil
     text:
       ashkenazi: בָּרוּךְ אַתָּה יְהֹוָה, אֱלֹהֵינוּ מֶלֶךְ הָעוֹלָם, הַמַּפִּיל חֶבְלֵי שֵׁנָה עַל עֵינַי וּתְנוּמָה עַל עַפְעַפָּי. וִיהִי רָצוֹן מִלְּפָנֶיךָ, יְהֹוָה אֱלֹהַי וֵאלֹהֵי אֲבוֹתַי, שֶׁתַּשְׁכִּיבֵנִי לְשָׁלוֹם וְתַעֲמִידֵנִי לְשָׁלוֹם, וְאַל יְבַהֲלוּנִי רַעְיוֹנַי וַחֲלוֹמוֹת רָעִים וְהִרְהוּרִים רָעִים, וּתְהֵא מִטָּתִי שְׁלֵמָה לְפָנֶיךָ, וְהָאֵר עֵינַי פֶּן אִישַׁן הַמָּוֶת, כִּי אַתָּה הַמֵּאִיר לְאִישׁוֹן בַּת עָיִן.
@@ -70,6 +70,13 @@ sections:
         rites: [mizrach, sephardi]
         continues: true
         text: אֱמֶת.
+      - id: emetRepetition
+        rites: [mizrach]
+        sections:
+          - id: emetRepetitionInstruction
+            instruction: וחוזרים ואומרים
+          - id: repeatedEmet
+            text: יְהֹוָה אֱלֹהֵיכֶם אֱמֶת.
 
   - id: protectionHeading
     heading: מזמורים ופסוקי שמירה
@@ -178,10 +185,21 @@ sections:
     sections:
       - id: baladiPsalm91
         scripture: Ps.91
-      - id: baladiSelectionInstruction
-        instruction: בתכלאל באים כאן פסוקי שמירה רבים, ולפניכם חלק מהם
+      - id: baladiRepetitionInstruction
+        instruction: את הקטע הבא אומרים שלוש פעמים
       - id: baladiShelterVerse
         scripture: Ps.32.7
+      - id: baladiShelterVerseReversed
+        continues: true
+        text: סֶלָה תְּסוֹבְבֵנִי פַלֵּט רָנֵּי, תִּצְּרֵנִי מִצַּר, לִי סֵתֶר אַתָּה.
+      - id: baladiContinuationInstruction
+        instruction: וממשיכים
+      - id: baladiAnaBekoach
+        include: anaBekoach
+      - id: baladiPsalm67
+        scripture: Ps.67
+      - id: baladiPillarOfCloudVerses
+        scripture: Exod.14.19-21
       - id: baladiPriestlyBlessing
         scripture: Num.6.24-26
       - id: baladiClosingVerses

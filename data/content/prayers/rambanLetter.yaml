@@ -1,7 +1,7 @@
 title: איגרת הרמב״ן
 sections:
   - id: introduction
-    instruction: איגרת ששלח רבי משה בן נחמן לבנו, ובה ביקש שיקרא אותה פעם בשבוע.
+    instruction: איגרת ששלח רבי משה בן נחמן לבנו, ובה ביקש שיקרא אותה פעם בשבוע
 
   - id: angerHeading
     heading: דיבור בנחת

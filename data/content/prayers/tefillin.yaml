@@ -1,7 +1,9 @@
 title: סדר הנחת תפילין
 sections:
   - id: weekdayInstruction
-    instruction: אין מניחים תפילין בשבת וביום טוב. בחול המועד נוהגים בארץ ישראל שלא להניח
+    instruction:
+      mizrach: אין מניחים תפילין בשבת, ביום טוב ובחול המועד
+      sephardi, ashkenazi, baladi: אין מניחים תפילין בשבת וביום טוב. בחול המועד נוהגים בארץ ישראל שלא להניח
   - id: intent
     rites: [ashkenazi, sephardi]
     sections:
@@ -41,7 +43,7 @@ sections:
     rites: [ashkenazi, sephardi]
     sections:
       - id: headInstruction
-        instruction: מניחים את הבית מעל קו השיער, מכוון אל בין העיניים, ומברכים לפני ההידוק
+        instruction: מניחים את הבית מעל המקום שבו מתחיל (או התחיל) לצמוח השיער, מכוון אל בין העיניים, ומברכים לפני ההידוק
       - id: headBlessing
         text: בָּרוּךְ אַתָּה יְהֹוָה, אֱלֹהֵינוּ מֶלֶךְ הָעוֹלָם, אֲשֶׁר קִדְּשָׁנוּ בְּמִצְוֺתָיו וְצִוָּנוּ עַל מִצְוַת תְּפִלִּין.
       - id: baruchShemInstruction
@@ -57,7 +59,9 @@ sections:
     rites: [mizrach, baladi]
     sections:
       - id: oneBlessingInstruction
-        instruction: מניחים את הבית מעל קו השיער, מכוון אל בין העיניים, בלי ברכה נוספת
+        instruction:
+          mizrach: קמים, ומניחים את הבית מעל המקום שבו מתחיל (או התחיל) לצמוח השיער, מכוון אל בין העיניים, בלי ברכה נוספת
+          baladi: מניחים את הבית מעל המקום שבו מתחיל (או התחיל) לצמוח השיער, מכוון אל בין העיניים, בלי ברכה נוספת
       - id: interruptionInstruction
         instruction: רק מי שהפסיק בדיבור בין תפילין של יד לתפילין של ראש מברך
       - id: interruptionBlessing

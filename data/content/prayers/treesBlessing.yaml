@@ -2,7 +2,7 @@ title: ברכת האילנות
 season: trees
 sections:
   - id: blessingInstruction
-    instruction: מברכים פעם אחת בשנה, בחודש ניסן, כשרואים עצי פרי בפריחתם. נוהגים לברך על שני עצים לפחות.
+    instruction: מברכים פעם אחת בשנה, בחודש ניסן, כשרואים עצי פרי בפריחתם. נוהגים לברך על שני עצים לפחות
   - id: sourceInstruction
     rites: [baladi]
     instruction: הברכה על פי הרמב״ם
@@ -15,8 +15,10 @@ sections:
     rites: [mizrach]
     sections:
       - id: psalmsInstruction
-        instruction: יש הנוהגים להוסיף
+        instruction: יש הנוהגים להוסיף את המזמורים האלה. בסידורים יש גם בקשות לפני הברכה ואחריה, שאינן מובאות כאן
       - id: psalm126
         scripture: Ps.126
       - id: psalm148
         scripture: Ps.148
+      - id: psalm122
+        scripture: Ps.122
