@@ -10,6 +10,7 @@ import ThemeProvider from './components/app/ThemeProvider';
 import PopupHost from './components/popups/PopupHost';
 import {createAppStore} from './data/store/createAppStore';
 import {CalendarDayProvider} from './hooks/useCalendarDay';
+import {ReminderSchedulingProvider} from './hooks/useReminderScheduling';
 import {ServicesContext} from './hooks/useServices';
 
 export default function App({services}) {
@@ -26,9 +27,11 @@ export default function App({services}) {
               <StorageGate onRecover={recoverStorage}>
                 <ErrorBoundary FallbackComponent={RecoveryScreen}>
                   <CalendarDayProvider>
-                    <PopupHost>
-                      <AppNavigator />
-                    </PopupHost>
+                    <ReminderSchedulingProvider>
+                      <PopupHost>
+                        <AppNavigator />
+                      </PopupHost>
+                    </ReminderSchedulingProvider>
                   </CalendarDayProvider>
                 </ErrorBoundary>
               </StorageGate>

@@ -1,9 +1,14 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import TabBar from './components/layout/TabBar';
 import {useAppTheme} from './hooks/useAppTheme';
+import {useReminderPresses} from './hooks/useReminderPresses';
 import HomePage from './pages/Home/HomePage';
 import {BACK_GESTURE_WIDTH} from './styles/tokens';
 
@@ -47,6 +52,9 @@ function Tabs() {
 
 export default function AppNavigator() {
   const {colors, dark, isMotionReduced} = useAppTheme();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useReminderPresses(navigationRef, isReady);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -63,7 +71,11 @@ export default function AppNavigator() {
   };
 
   return (
-    <NavigationContainer direction="rtl" theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      direction="rtl"
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(STACK_PAGE_LOADERS).map(([name, loadPage]) => (

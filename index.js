@@ -1,6 +1,7 @@
 import {AppRegistry} from 'react-native';
 import App from './App';
 import {name as appName} from './app.json';
+import {registerReminderDelivery} from './data/store/reminderDelivery';
 import appearance from './services/appearance';
 import clock from './services/clock';
 import device from './services/device';
@@ -31,4 +32,5 @@ function Root() {
   return <App services={services} />;
 }
 
+registerReminderDelivery(services);
 AppRegistry.registerComponent(appName, () => Root);

@@ -4,7 +4,12 @@ import {AppRegistry, StyleSheet, View} from 'react-native';
 import App from '../App';
 import {name as appName} from '../app.json';
 import clock from './standIns/clock';
+import device from './standIns/device';
+import links from './standIns/links';
+import network from './standIns/network';
+import notifications from './standIns/notifications';
 import storage from './standIns/storage';
+import TimePicker from './standIns/TimePicker';
 
 const rootElement = document.getElementById('root');
 
@@ -14,11 +19,15 @@ const services = {
       rootElement.style.setProperty('color-scheme', scheme),
   },
   clock,
-  device: {getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone},
+  device,
   keepAwake: {activate() {}, deactivate() {}},
+  links,
+  network,
+  notifications,
   random: {getRandomNumber: Math.random},
   splashScreen: {hide: () => rootElement.classList.remove('splash')},
   storage,
+  TimePicker,
 };
 
 function Preview() {

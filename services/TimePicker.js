@@ -3,7 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent} from 'react';
 import {Platform, StyleSheet} from 'react-native';
-import {formatClockTime, parseClockTime} from '../logic/reminders/clockTime';
+import {formatClockTime, parseClockTime} from '../logic/calendar/clockTime';
 
 /** Uses 15 January, a date on which no zone skips an hour. */
 function createPickerDate(time) {

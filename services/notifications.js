@@ -43,9 +43,10 @@ function emitPress(notification) {
 
 async function handleEvent({type, detail: {notification}}) {
   if (type === EventType.DELIVERED) {
-    await Promise.allSettled(
-      [...deliveryListeners].map(listener => listener(notification.id)),
-    );
+    for (const listener of deliveryListeners) {
+      // A rejection would leave Android's headless task running until its timeout.
+      await Promise.allSettled([listener(notification.id)]);
+    }
   } else if (type === EventType.PRESS) {
     emitPress(notification);
   }
@@ -137,7 +138,7 @@ export default {
       : Linking.openSettings();
   },
 
-  /** Calls `listener(id)`; a background task lasts until its promise settles. */
+  /** Awaits each `listener(id)` in the order of subscription. */
   subscribeToDeliveries(listener) {
     deliveryListeners.add(listener);
     return () => {

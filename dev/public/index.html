@@ -60,6 +60,41 @@
       [style*='touch-action: none']:not([role='slider']) {
         touch-action: pan-y !important;
       }
+      #panel {
+        display: none;
+        width: 300px;
+        height: min(844px, 100% - 32px);
+        overflow-y: auto;
+        color: #172725;
+        font: 14px/1.4 'Heebo-Regular';
+      }
+      #panel h2 {
+        margin: 16px 0 8px;
+        font: 14px 'Heebo-Bold';
+      }
+      #panel ul {
+        display: grid;
+        gap: 8px;
+        margin: 0;
+        padding: 0;
+      }
+      #panel li {
+        display: grid;
+        grid-template-columns: 1fr auto;
+        gap: 4px;
+        padding: 12px;
+        border-radius: 12px;
+        background: #fff;
+      }
+      #panel p {
+        grid-column: span 2;
+        margin: 0;
+        white-space: pre-wrap;
+        overflow-wrap: anywhere;
+      }
+      #panel :empty::before {
+        content: 'None';
+      }
       /* A desktop browser shows the app in a phone-sized frame. */
       @media (pointer: fine) and (min-width: 600px) {
         body {
@@ -76,10 +111,30 @@
           box-shadow: 0 12px 40px #0004;
         }
       }
+      @media (pointer: fine) and (min-width: 760px) {
+        #panel {
+          display: block;
+        }
+      }
     </style>
   </head>
   <body>
     <div id="root" class="splash"></div>
+    <aside id="panel" lang="en" dir="ltr">
+      <h2>Last opened link</h2>
+      <p id="last-link" dir="auto"></p>
+      <h2>Delivered reminders</h2>
+      <ul id="displayed"></ul>
+      <h2>Pending reminders</h2>
+      <ul id="pending"></ul>
+    </aside>
+    <template id="notification-template">
+      <li>
+        <time></time>
+        <button type="button"></button>
+        <p dir="rtl"></p>
+      </li>
+    </template>
     <script src="/dev/index.bundle?platform=web&dev=true"></script>
   </body>
 </html>

@@ -1,7 +1,7 @@
 import memoize from 'lodash.memoize';
 import {foldFinalLetters, removeMarks} from '../hebrew/normalization';
-import {translate} from '../localization/localization';
 import {CITIES} from './cities';
+import {formatCountryName} from './cityLabels';
 
 const SEPARATORS = /[\s,\-–—־]+/;
 const NON_LETTERS = /[^א-תa-z]/g;
@@ -24,10 +24,6 @@ function getSuffixKeys(name) {
   return splitWords(name).map((_, index, words) => words.slice(index).join(''));
 }
 
-export function getCountryName(city) {
-  return translate(`cities.countries.${city.country}`);
-}
-
 const getSearchEntries = memoize(() =>
   CITIES.map(city => {
     const names = [city.nameHe, ...(city.aliases ?? []), city.id];
@@ -36,7 +32,7 @@ const getSearchEntries = memoize(() =>
       city,
       nameKeys,
       skeletons: nameKeys.map(getSkeleton),
-      countryKeys: getSuffixKeys(getCountryName(city)),
+      countryKeys: getSuffixKeys(formatCountryName(city)),
     };
   }).sort((a, b) => (a.city.nameHe < b.city.nameHe ? -1 : 1)),
 );
@@ -51,6 +47,7 @@ export function searchCities(query) {
     return [];
   }
   const skeleton = getSkeleton(key);
+  const hasSkeleton = skeleton.length >= MIN_SKELETON_LENGTH;
   const hasPrefix = (keys, prefix) =>
     keys.some(candidate => candidate.startsWith(prefix));
   const rankedPredicates = [
@@ -59,8 +56,8 @@ export function searchCities(query) {
     ({nameKeys}) => nameKeys[0].startsWith(key),
     ({nameKeys}) => hasPrefix(nameKeys, key),
     ({countryKeys}) => hasPrefix(countryKeys, key),
-    ({skeletons}) =>
-      skeleton.length >= MIN_SKELETON_LENGTH && hasPrefix(skeletons, skeleton),
+    ({skeletons}) => hasSkeleton && skeletons[0].startsWith(skeleton),
+    ({skeletons}) => hasSkeleton && hasPrefix(skeletons, skeleton),
   ];
   const entries = rankedPredicates.flatMap(isMatch =>
     getSearchEntries().filter(isMatch),

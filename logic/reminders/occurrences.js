@@ -6,7 +6,7 @@ import {
   SUNDAY,
 } from '../calendar/civilDate';
 import {getHebrewDate} from '../calendar/hebrewDate';
-import {parseClockTime} from './clockTime';
+import {parseClockTime} from '../calendar/clockTime';
 import {hasEnabledReminder} from './reminderSettings';
 import {findSilenceWindow, getSilenceWindows} from './silence';
 

@@ -1,7 +1,7 @@
 import {getCivilDayNumber, getWeekday, MINUTE_MS} from '../calendar/civilDate';
 import {formatCivilDayAndMonth, formatWeekday} from '../calendar/dateLabels';
 import {translate} from '../localization/localization';
-import {formatClockTime} from './clockTime';
+import {formatClockTime} from '../calendar/clockTime';
 import {listOccurrences} from './occurrences';
 import {getReminderContent} from './reminderContent';
 
@@ -32,13 +32,14 @@ function describeSilence({date, silenceWindow}) {
 
 /**
  * Returns the next few reminders for the inputs of `planReminders`. The `title`
- * and `body` of a silenced one give the reason.
+ * and `body` of a silenced one give the reason; a plain daily one has no title.
  */
 export function getUpcomingReminders(inputs) {
   return listOccurrences(inputs)
     .slice(0, UPCOMING_COUNT)
     .map(occurrence => {
-      const {civilDayNumber, date, silenceWindow} = occurrence;
+      const {civilDayNumber, date, silenceWindow, isMonthStart, isSunday} =
+        occurrence;
       const weekday = formatWeekday(getWeekday(civilDayNumber));
       const {title, body} = silenceWindow
         ? describeSilence(occurrence)
@@ -47,7 +48,7 @@ export function getUpcomingReminders(inputs) {
         dayLabel: `${weekday}, ${formatCivilDayAndMonth(civilDayNumber)}`,
         time: formatClockTime(date),
         isSilenced: silenceWindow !== null,
-        title,
+        title: silenceWindow || isMonthStart || isSunday ? title : null,
         body,
       };
     });

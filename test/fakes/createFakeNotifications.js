@@ -23,7 +23,9 @@ export function createFakeNotifications(systemOverrides) {
   async function deliverNotification(id) {
     displayed.set(id, pending.get(id));
     pending.delete(id);
-    await Promise.all([...deliveryListeners].map(listener => listener(id)));
+    for (const listener of deliveryListeners) {
+      await listener(id);
+    }
   }
 
   function emitPress() {
@@ -83,15 +85,15 @@ export function createFakeNotifications(systemOverrides) {
     getDisplayed: () => [...displayed.values()],
     deliverNotification,
 
-    /** Advances Jest's fake clock, delivering each notification when due. */
-    async advanceTimeTo(time) {
+    /** Advances the fake `clock`, delivering each notification when due. */
+    async advanceTimeTo(clock, time) {
       const endDate = new Date(time);
       while (getPending()[0]?.date <= endDate) {
         const [{id, date}] = getPending();
-        jest.setSystemTime(date);
+        clock.setNow(date);
         await deliverNotification(id);
       }
-      jest.setSystemTime(endDate);
+      clock.setNow(endDate);
     },
 
     pressNotification(id) {

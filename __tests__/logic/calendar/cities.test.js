@@ -51,6 +51,7 @@ test('finds each city first by its own name', () => {
 
 test.each([
   ['קרית שמונה', 'kiryat-shmona'],
+  ['קרית', 'kiryat-ono'],
   ['קריית שמ', 'kiryat-shmona'],
   ['פתח תקוה', 'petah-tikva'],
   ['תל-אביב', 'tel-aviv'],

@@ -1,4 +1,4 @@
-import {formatTimeInput} from '../../../logic/reminders/clockTime';
+import {formatTimeInput} from '../../../logic/calendar/clockTime';
 import {TIME_PATTERN} from '../../../logic/reminders/reminderSettings';
 
 function typeKeys(keys) {

@@ -1,0 +1,79 @@
+import {FlashList} from '@shopify/flash-list';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import RadioRow from '../../components/lists/RadioRow';
+import SectionTitle from '../../components/text/SectionTitle';
+import {useAppTheme} from '../../hooks/useAppTheme';
+import {useCitySummary} from '../../hooks/useCitySummary';
+import {useIsSavingEnabled} from '../../hooks/useIsSavingEnabled';
+import {useSetting} from '../../hooks/useSetting';
+import {
+  formatCityName,
+  formatCountryName,
+} from '../../logic/calendar/cityLabels';
+import {translate} from '../../logic/localization/localization';
+import {RADIUS, SPACING} from '../../styles/tokens';
+
+/** `rows` come from getCityRows. The chosen row shows today's sunset. */
+export default function CityList({rows, ...listProps}) {
+  const {colors} = useAppTheme();
+  const [selectedId, setSelectedId] = useSetting('cityId');
+  const isSavingEnabled = useIsSavingEnabled();
+  const {caption} = useCitySummary();
+
+  function selectCity(cityId) {
+    Keyboard.dismiss();
+    setSelectedId(cityId);
+  }
+
+  function renderRow({item: {type, key, city}, index}) {
+    if (type === 'title') {
+      return (
+        <View style={styles.sectionTitle}>
+          <SectionTitle>{translate(`cities.sections.${key}`)}</SectionTitle>
+        </View>
+      );
+    }
+    const cityId = city?.id ?? null;
+    const isSelected = cityId === selectedId;
+    return (
+      <RadioRow
+        testID={`cityPicker.${key}`}
+        title={formatCityName(city)}
+        value={city && city.country !== 'IL' && formatCountryName(city)}
+        caption={isSelected && caption}
+        isSelected={isSelected}
+        isDisabled={!isSavingEnabled}
+        style={[
+          {backgroundColor: colors.surface, borderColor: colors.outline},
+          rows[index - 1]?.type === 'city' ? styles.separated : styles.first,
+          rows[index + 1]?.type !== 'city' && styles.last,
+        ]}
+        onPress={() => selectCity(cityId)}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={renderRow}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: SPACING.lg, paddingHorizontal: SPACING.lg},
+  sectionTitle: {paddingVertical: SPACING.md},
+  first: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
+  separated: {borderTopWidth: 1},
+  last: {
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+});
