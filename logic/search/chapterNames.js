@@ -1,0 +1,46 @@
+import memoize from 'lodash.memoize';
+import {CHAPTERS} from '../psalms/chapters';
+import {formatChapterTitle} from '../psalms/psalmLabels';
+import {findMatches} from './findMatches';
+import {parseQuery} from './query';
+import {createSearchIndex} from './searchIndex';
+
+function listNames(getTexts) {
+  return CHAPTERS.flatMap(chapter =>
+    getTexts(chapter).map(text => ({chapterNumber: chapter.number, text})),
+  );
+}
+
+// Equally good matches keep this order. The shortest common name that matches
+// is the one closest to the query.
+const getNames = memoize(() => [
+  ...listNames(chapter => chapter.commonNames).sort(
+    (first, second) =>
+      first.text.length - second.text.length ||
+      first.chapterNumber - second.chapterNumber,
+  ),
+  ...listNames(chapter => [formatChapterTitle(chapter.number)]),
+  ...listNames(chapter => [chapter.openingWords]),
+  ...listNames(chapter => [chapter.subtitle]),
+]);
+
+const getNameIndex = memoize(() =>
+  createSearchIndex(getNames().map(name => name.text)),
+);
+
+/**
+ * Returns the chapters with a common name, title, opening words or subtitle
+ * that matches `query`, best first, as `{chapterNumber, text, patternSources,
+ * isApproximate}`. `text` is the chapter's best match.
+ */
+export function searchChapterNames(query) {
+  const matches = findMatches(getNameIndex(), parseQuery(query));
+  const resultByChapter = new Map();
+  for (const {textIndex, ...match} of matches) {
+    const name = getNames()[textIndex];
+    if (!resultByChapter.has(name.chapterNumber)) {
+      resultByChapter.set(name.chapterNumber, {...name, ...match});
+    }
+  }
+  return [...resultByChapter.values()];
+}

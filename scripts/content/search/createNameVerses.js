@@ -1,0 +1,49 @@
+import {getLetterPair} from '../../../logic/search/letterPair';
+import {assertExpectedCharacters} from '../scripture/expectedCharacters';
+import {listVerses} from './listVerses';
+
+const MAX_OTHER_VERSE_COUNT = 3;
+// The verse is recited in prayer, so books whose verses stand alone come first.
+const PREFERRED_BOOK_IDS = ['Prov', 'Song', 'Isa', 'Deut'];
+
+function groupByLetterPair(verses) {
+  const groups = {};
+  for (const verse of verses) {
+    const letterPair = getLetterPair(verse.text);
+    groups[letterPair] ??= [];
+    groups[letterPair].push(verse);
+  }
+  return Object.entries(groups);
+}
+
+function listOtherVerses(scripture) {
+  const bookIds = Object.keys(scripture).filter(bookId => bookId !== 'Ps');
+  return [
+    ...PREFERRED_BOOK_IDS.filter(bookId => bookIds.includes(bookId)),
+    ...bookIds.filter(bookId => !PREFERRED_BOOK_IDS.includes(bookId)),
+  ].flatMap(bookId => listVerses(scripture, bookId));
+}
+
+/**
+ * Returns two tables keyed by a verse's first and last letters.
+ * `psalmReferences` has `[chapterNumber, verseNumber]` for all of Psalms, and
+ * `otherVerses` has whole verses for the pairs that Psalms lacks.
+ */
+export function createNameVerses(scripture) {
+  const psalmReferences = {};
+  for (const [pair, verses] of groupByLetterPair(listVerses(scripture, 'Ps'))) {
+    psalmReferences[pair] = verses.map(verse => [
+      verse.chapterNumber,
+      verse.verseNumber,
+    ]);
+  }
+
+  const otherVerses = {};
+  for (const [pair, verses] of groupByLetterPair(listOtherVerses(scripture))) {
+    if (!psalmReferences[pair]) {
+      otherVerses[pair] = verses.slice(0, MAX_OTHER_VERSE_COUNT);
+      otherVerses[pair].forEach(assertExpectedCharacters);
+    }
+  }
+  return {psalmReferences, otherVerses};
+}
