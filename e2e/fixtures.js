@@ -1,8 +1,7 @@
 import {test as baseTest, expect} from '@playwright/test';
 import {createStoredItems} from '../test/createStoredItems';
+import {DEFAULT_NOW} from '../test/days';
 import {createTouchInput} from './touchInput';
-
-const DEFAULT_NOW = '2027-01-12T10:00:00+02:00';
 
 /** Every test fails on a console error or a request that leaves the preview. */
 export const test = baseTest.extend({

@@ -4,10 +4,9 @@ import {Provider} from 'react-redux';
 import App from '../App';
 import HomePage from '../pages/Home/HomePage';
 import {createStoredItems} from './createStoredItems';
+import {DEFAULT_NOW} from './days';
 import {createFakeServices} from './fakes/createFakeServices';
 
-// Tuesday, 4 Shevat 5787: chapters 23–28 by month and 51–72 by week.
-const DEFAULT_NOW = '2027-01-12T10:00:00+02:00';
 const SETTLE_DURATION_MS = 600;
 
 const appStateListeners = new Set();
@@ -23,6 +22,15 @@ beforeEach(() => {
 /** Runs timers; by default long enough for transitions and writes to finish. */
 export function advanceTimers(durationMs = SETTLE_DURATION_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses each of `testIDs` in turn, and lets each press take effect. */
+export async function pressControls(...testIDs) {
+  const user = userEvent.setup({advanceTimers});
+  for (const testID of testIDs) {
+    await user.press(screen.getByTestId(testID));
+    await advanceTimers();
+  }
 }
 
 /** Moves the app to `state`: active or background. */

@@ -3,6 +3,7 @@ import {useCallback, useImperativeHandle, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useSharedValue} from 'react-native-reanimated';
+import {useContentWidth} from '../../hooks/useContentWidth';
 import {useSetting} from '../../hooks/useSetting';
 import {CONTENT_COLUMN, SPACING} from '../../styles/tokens';
 import {useAutoScrollLoop} from './useAutoScrollLoop';
@@ -16,8 +17,10 @@ const VIEWABILITY_CONFIG = {
   viewAreaCoveragePercentThreshold: 5,
 };
 
+// FlashList estimates unmeasured rows from others of their type, so a new text
+// size would move the rows above by thousands of points. With a type of its own,
+// a row keeps its estimate until it is measured.
 const getRowKey = row => row.key;
-const getRowType = row => row.type;
 
 /** The scrolling text of ReadingScreen, with its gestures. */
 export default function ReadingList({
@@ -38,17 +41,15 @@ export default function ReadingList({
   const listRef = useRef(null);
   const [textScale] = useSetting('textScale');
   const [align] = useSetting('align');
+  const width = useContentWidth();
   const contentHeight = useSharedValue(0);
   const viewportHeight = useSharedValue(0);
   const [scrollGesture] = useState(() => Gesture.Native());
 
-  const {captureAnchor, repeatPendingScroll} = useScrollAnchor(
-    listRef,
-    `${textScale} ${align}`,
-  );
-  const {pinchGesture, zoomStyle, isPinching, resetTextSize} = usePinchZoom({
+  const anchor = useScrollAnchor(listRef, `${textScale} ${align} ${width}`);
+  const {pinchGesture, zoomStyle, isZooming, resetTextSize} = usePinchZoom({
     viewportHeight,
-    onBeforeCommit: captureAnchor,
+    onBeforeCommit: anchor.captureAnchor,
   });
   const {swipeGesture, swipeStyle} = usePageSwipe({onPrevious, onNext});
   const stopFrameLoop = useAutoScrollLoop({
@@ -59,18 +60,26 @@ export default function ReadingList({
     onEnd: onAutoScrollEnd,
   });
 
-  function runJump(scrollList) {
+  function stopScrolling() {
     stopFrameLoop();
     onAutoScrollPause();
-    scrollList(listRef.current);
+    anchor.releaseAnchor();
   }
 
   useImperativeHandle(ref, () => ({
     resetTextSize,
-    scrollToRow: index =>
-      runJump(list => list.scrollToIndex({index, animated: false})),
-    scrollToTop: () => runJump(list => list.scrollToTop({animated: false})),
-    scrollToEnd: () => runJump(list => list.scrollToEnd({animated: false})),
+    scrollToRow(index) {
+      stopScrolling();
+      anchor.scrollToRow(index);
+    },
+    scrollToTop() {
+      stopScrolling();
+      listRef.current.scrollToTop({animated: false});
+    },
+    scrollToEnd() {
+      stopScrolling();
+      listRef.current.scrollToEnd({animated: false});
+    },
   }));
 
   const renderItem = useCallback(
@@ -108,7 +117,7 @@ export default function ReadingList({
         testID={`${testID}.viewport`}
         collapsable={false}
         style={styles.viewport}
-        onTouchStart={onAutoScrollPause}
+        onTouchStart={stopScrolling}
         onLayout={event => viewportHeight.set(event.nativeEvent.layout.height)}>
         <Animated.View style={[styles.fill, swipeStyle]}>
           <Animated.View
@@ -119,21 +128,28 @@ export default function ReadingList({
               testID={`${testID}.list`}
               data={rows}
               keyExtractor={getRowKey}
-              getItemType={getRowType}
+              getItemType={getRowKey}
+              maxItemsInRecyclePool={0}
               renderItem={renderItem}
               renderScrollComponent={renderScrollView}
-              initialScrollIndex={initialRowIndex}
+
               ListHeaderComponent={header}
               ListHeaderComponentStyle={styles.column}
               contentContainerStyle={styles.content}
               keyboardShouldPersistTaps="handled"
-              scrollEnabled={!isPinching}
+              scrollEventThrottle={16}
+              scrollEnabled={!isZooming}
               viewabilityConfig={VIEWABILITY_CONFIG}
               onViewableItemsChanged={reportVisibleRows}
-              onScroll={() => captureAnchor(0)}
+              initialScrollIndex={initialRowIndex}
+              onLoad={() =>
+                initialRowIndex && anchor.scrollToRow(initialRowIndex)
+              }
+              onCommitLayoutEffect={anchor.trackLayout}
+              onScroll={anchor.trackScroll}
               onContentSizeChange={(_, height) => {
                 contentHeight.set(height);
-                repeatPendingScroll();
+                anchor.trackLayout();
               }}
             />
           </Animated.View>

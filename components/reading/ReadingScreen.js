@@ -1,5 +1,6 @@
 import {useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsKeyboardOpen} from '../../hooks/useIsKeyboardOpen';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {translate} from '../../logic/localization/localization';
 import {SPACING} from '../../styles/tokens';
@@ -17,9 +18,9 @@ import {useFullScreen} from './useFullScreen';
 /**
  * The reading surface that psalms, prayers and chapter 119 by name share.
  *
- * - `rows` is `[{key, type}]`. Memoize it and `renderRow(row)`, or every row
+ * - `rows` is `[{key}]`. Memoize it and `renderRow(row)`, or every row
  *   renders again with the page.
- * - `listHeader` scrolls with the rows; `pinnedHeader` stays above them.
+ * - `listHeader` scrolls with the rows; `pinnedHeader` and `pinnedFooter` do not.
  * - A new `listKey` starts a new list, at `initialRowIndex`.
  * - `paging` is `{previous, next, progressFraction}`, where each side holds the
  *   props of a PageButton.
@@ -31,6 +32,7 @@ export default function ReadingScreen({
   subtitle,
   headerActions,
   pinnedHeader,
+  pinnedFooter,
   listHeader,
   listKey,
   rows,
@@ -44,6 +46,7 @@ export default function ReadingScreen({
   const listRef = useRef(null);
   const [isFullScreen, setIsFullScreen] = useFullScreen();
   const [isDisplaySheetVisible, setIsDisplaySheetVisible] = useState(false);
+  const isKeyboardOpen = useIsKeyboardOpen();
   const autoScroll = useAutoScrollState();
   useKeepAwake(isFullScreen || autoScroll.isRunning);
 
@@ -92,29 +95,32 @@ export default function ReadingScreen({
         onNext={paging?.next.onPress}
         onVisibleRowsChange={onVisibleRowsChange}
       />
-      {autoScroll.isOpen && (
-        <AutoScrollBar testIDPrefix={testID} onClose={autoScroll.close} />
-      )}
-      {isFullScreen ? (
-        <View style={styles.fullScreenControls}>
-          <AutoScrollButton testIDPrefix={testID} autoScroll={autoScroll} />
-          <IconButton
-            testID={`${testID}.exitFullScreenButton`}
-            icon="fullscreen-exit"
-            color="textMuted"
-            label={translate('common.reading.exitFullScreen')}
-            onPress={() => setIsFullScreen(false)}
+      <View style={isKeyboardOpen && styles.hidden}>
+        {pinnedFooter}
+        {autoScroll.isOpen && (
+          <AutoScrollBar testIDPrefix={testID} onClose={autoScroll.close} />
+        )}
+        {isFullScreen ? (
+          <View style={styles.fullScreenControls}>
+            <AutoScrollButton testIDPrefix={testID} autoScroll={autoScroll} />
+            <IconButton
+              testID={`${testID}.exitFullScreenButton`}
+              icon="fullscreen-exit"
+              color="textMuted"
+              label={translate('common.reading.exitFullScreen')}
+              onPress={() => setIsFullScreen(false)}
+            />
+          </View>
+        ) : (
+          <ReadingToolbar
+            testIDPrefix={testID}
+            paging={paging}
+            autoScroll={autoScroll}
+            onScrollToTop={() => listRef.current.scrollToTop()}
+            onScrollToEnd={() => listRef.current.scrollToEnd()}
           />
-        </View>
-      ) : (
-        <ReadingToolbar
-          testIDPrefix={testID}
-          paging={paging}
-          autoScroll={autoScroll}
-          onScrollToTop={() => listRef.current.scrollToTop()}
-          onScrollToEnd={() => listRef.current.scrollToEnd()}
-        />
-      )}
+        )}
+      </View>
       <DisplaySheet
         isVisible={isDisplaySheetVisible}
         onResetTextSize={() => listRef.current.resetTextSize()}
@@ -125,6 +131,7 @@ export default function ReadingScreen({
 }
 
 const styles = StyleSheet.create({
+  hidden: {display: 'none'},
   fullScreenControls: {
     flexDirection: 'row',
     justifyContent: 'space-between',

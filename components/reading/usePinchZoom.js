@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState} from 'react';
+import {useCallback, useLayoutEffect, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {
   useAnimatedStyle,
@@ -17,19 +17,26 @@ const RESET_DURATION_MS = 180;
  */
 export function usePinchZoom({viewportHeight, onBeforeCommit}) {
   const [textScale, setTextScale] = useSetting('textScale');
-  const [isPinching, setIsPinching] = useState(false);
+  const [isZooming, setIsZooming] = useState(false);
   const zoom = useSharedValue(1);
   const focalY = useSharedValue(0);
   const minZoom = TEXT_SCALE.min / textScale;
   const maxZoom = TEXT_SCALE.max / textScale;
 
-  useLayoutEffect(() => zoom.set(1), [textScale, zoom]);
+  const removeTransform = useCallback(
+    duration =>
+      zoom.set(
+        withTiming(1, {duration}, () => scheduleOnRN(setIsZooming, false)),
+      ),
+    [zoom],
+  );
+
+  useLayoutEffect(() => removeTransform(0), [textScale, removeTransform]);
 
   function commitZoom(finalZoom, finalFocalY) {
     const newTextScale = snapToRange(textScale * finalZoom, TEXT_SCALE);
-    setIsPinching(false);
     if (newTextScale === textScale) {
-      zoom.set(withTiming(1, {duration: RESET_DURATION_MS}));
+      removeTransform(RESET_DURATION_MS);
       return;
     }
     onBeforeCommit(finalFocalY);
@@ -38,6 +45,7 @@ export function usePinchZoom({viewportHeight, onBeforeCommit}) {
 
   function resetTextSize() {
     const finalZoom = TEXT_SCALE.base / textScale;
+    setIsZooming(true);
     focalY.set(0);
     zoom.set(
       withTiming(finalZoom, {duration: RESET_DURATION_MS}, isFinished => {
@@ -50,9 +58,11 @@ export function usePinchZoom({viewportHeight, onBeforeCommit}) {
 
   const pinchGesture = Gesture.Pinch()
     .withTestId('reading.pinch')
-    .onStart(event => {
-      focalY.set(event.focalY);
-      scheduleOnRN(setIsPinching, true);
+    .onTouchesDown(({allTouches: [first, second = first]}) => {
+      focalY.set((first.y + second.y) / 2);
+    })
+    .onStart(() => {
+      scheduleOnRN(setIsZooming, true);
     })
     .onUpdate(event => {
       zoom.set(Math.min(maxZoom, Math.max(minZoom, event.scale)));
@@ -71,5 +81,5 @@ export function usePinchZoom({viewportHeight, onBeforeCommit}) {
     ],
   }));
 
-  return {pinchGesture, zoomStyle, isPinching, resetTextSize};
+  return {pinchGesture, zoomStyle, isZooming, resetTextSize};
 }

@@ -1,9 +1,18 @@
-import {useCallback, useLayoutEffect, useRef} from 'react';
+import {useEffectEvent, useLayoutEffect, useRef} from 'react';
+import {useDebouncedCallback} from 'use-debounce';
 
-/** Returns the point of the text that is `viewportY` below the list's top. */
+// An anchor, `{index, rowFraction, viewportY}`, says that the point
+// `rowFraction` down row `index` belongs `viewportY` below the list's top.
+
+const HOLD_DURATION_MS = 500;
+
+function createRowAnchor(index) {
+  return {index, rowFraction: 0, viewportY: 0};
+}
+
 function findAnchor(list, viewportY) {
-  const scrollOffset = list.getAbsoluteLastScrollOffset();
-  const contentY = scrollOffset + viewportY - list.getFirstItemOffset();
+  const contentY =
+    list.getAbsoluteLastScrollOffset() + viewportY - list.getFirstItemOffset();
   for (let index = 0; contentY > 0 && list.getLayout(index); index += 1) {
     const {y, height} = list.getLayout(index);
     if (contentY < y + height) {
@@ -13,47 +22,66 @@ function findAnchor(list, viewportY) {
   return null;
 }
 
-/** Keeps the last captured point of the text in place when `layoutKey` changes. */
+/** Returns the scroll offset that satisfies `anchor`, or null if it has no row. */
+function getAnchorOffset(list, anchor) {
+  const row = anchor && list.getLayout(anchor.index);
+  if (!row) {
+    return null;
+  }
+  const rowsOffset = Math.min(
+    row.y + anchor.rowFraction * row.height - anchor.viewportY,
+    list.getChildContainerDimensions().height - list.getWindowSize().height,
+  );
+  return Math.max(0, list.getFirstItemOffset() + rowsOffset);
+}
+
+/**
+ * Keeps a FlashList's reading position when `layoutKey` changes. Rows move as
+ * they are measured, so the anchor is held, and each drift corrected, until the
+ * layout has settled.
+ */
 export function useScrollAnchor(listRef, layoutKey) {
   const anchorRef = useRef(null);
-  const pendingScrollCountRef = useRef(0);
+  const isHeldRef = useRef(false);
+  const releaseAnchor = () => {
+    isHeldRef.current = false;
+  };
+  const scheduleRelease = useDebouncedCallback(releaseAnchor, HOLD_DURATION_MS);
 
-  const scrollToAnchor = useCallback(async () => {
+  function correctDrift() {
     const list = listRef.current;
-    const anchor = anchorRef.current;
-    const rowLayout = anchor && list?.getLayout(anchor.index);
-    if (!rowLayout) {
+    if (!list || !isHeldRef.current) {
       return;
     }
-    pendingScrollCountRef.current += 1;
-    await list.scrollToIndex({
-      index: anchor.index,
-      viewOffset: anchor.rowFraction * rowLayout.height - anchor.viewportY,
-      animated: false,
-    });
-    pendingScrollCountRef.current -= 1;
-  }, [listRef]);
-
-  useLayoutEffect(() => {
-    scrollToAnchor();
-  }, [layoutKey, scrollToAnchor]);
-
-  const captureAnchor = useCallback(
-    viewportY => {
-      if (listRef.current && pendingScrollCountRef.current === 0) {
-        anchorRef.current = findAnchor(listRef.current, viewportY);
-      }
-    },
-    [listRef],
-  );
-
-  // A native scroll view clamps the offset to its old content size, so the
-  // scroll is repeated when the new size arrives.
-  const repeatPendingScroll = useCallback(() => {
-    if (pendingScrollCountRef.current > 0) {
-      scrollToAnchor();
+    const currentOffset = list.getAbsoluteLastScrollOffset();
+    const offset = getAnchorOffset(list, anchorRef.current) ?? currentOffset;
+    if (Math.abs(offset - currentOffset) > 1) {
+      list.scrollToOffset({offset, animated: false});
     }
-  }, [scrollToAnchor]);
+  }
 
-  return {captureAnchor, repeatPendingScroll};
+  function holdAnchor(anchor) {
+    if (anchor) {
+      anchorRef.current = anchor;
+      isHeldRef.current = true;
+      scheduleRelease();
+      correctDrift();
+    }
+  }
+
+  function captureAnchor(viewportY) {
+    anchorRef.current =
+      listRef.current && findAnchor(listRef.current, viewportY);
+  }
+
+  const restoreAnchor = useEffectEvent(() => holdAnchor(anchorRef.current));
+  useLayoutEffect(() => restoreAnchor(), [layoutKey]);
+
+  return {
+    captureAnchor,
+    releaseAnchor,
+    scrollToRow: index => holdAnchor(createRowAnchor(index)),
+    trackLayout: () => isHeldRef.current && holdAnchor(anchorRef.current),
+    trackScroll: () => (isHeldRef.current ? correctDrift() : captureAnchor(0)),
+  };
 }

@@ -1,9 +1,8 @@
 import {createFavorites} from '../../test/createStoredItems';
+import {TODAY} from '../../test/days';
 import {tapControls} from '../fixtures';
 import {captureScene} from './captureScene';
 
-// The day number of the default date, 4 Shevat 5787.
-const TODAY = 739993;
 const favorites = createFavorites([23, 27, 67, 91, 121]);
 
 function createRecord(dayNumber, firstChapter, readCount) {

@@ -1,0 +1,268 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import VerseRow from '../../components/reading/VerseRow';
+import {selectFavoriteChapterNumbers} from '../../data/store/favoritesSlice';
+import {getVerses} from '../../logic/psalms/verses';
+import {createFavorites} from '../../test/createStoredItems';
+import {TODAY} from '../../test/days';
+import {advanceTimers, pressControls, renderApp} from '../../test/renderApp';
+import {scrollToRow} from '../../test/scrollList';
+
+// Wraps the real component, so that tests can count its renders.
+jest.mock('../../components/reading/VerseRow', () =>
+  jest.fn(jest.requireActual('../../components/reading/VerseRow').default),
+);
+
+const DAY_25 = {plan: 'monthly', dayNumber: TODAY + 21};
+const DAY_26 = {plan: 'monthly', dayNumber: TODAY + 22};
+
+const getTitle = () => screen.getByTestId('reader.title');
+const getRenderedVerseNumbers = () =>
+  VerseRow.mock.calls.map(([{verse}]) => verse.verseNumber);
+
+function openChapter(chapterNumber, options) {
+  return renderApp({route: 'Reader', params: {chapterNumber}, ...options});
+}
+
+describe('a chapter', () => {
+  test('shows its group tags', async () => {
+    await openChapter(16);
+
+    expect(screen.getByText('התיקון הכללי')).toBeOnTheScreen();
+  });
+
+  test('hides its subtitle when the display sheet turns subtitles off', async () => {
+    await openChapter(23);
+    const subtitle = screen.getByTestId('reader.subtitle');
+
+    await pressControls('reader.displayButton', 'displaySheet.showSubtitles');
+
+    expect(subtitle).not.toBeOnTheScreen();
+  });
+
+  test('is set in poetic lines when centered', async () => {
+    await openChapter(23, {settings: {align: 'center'}});
+
+    const text = screen.getByText(getVerses(23)[0].lines.join('\n'), {
+      normalizer: value => value,
+    });
+
+    expect(text).toHaveStyle({textAlign: 'center'});
+  });
+
+  test('loses its star on a second tap', async () => {
+    const {store} = await openChapter(23, {
+      favorites: createFavorites([23, 121]),
+    });
+
+    await pressControls('reader.favoriteButton');
+
+    expect(selectFavoriteChapterNumbers(store.getState())).toEqual([121]);
+  });
+});
+
+describe('paging', () => {
+  test.each([
+    ['reader.nextButton', 'פרק כד'],
+    ['reader.previousButton', 'פרק כב'],
+  ])('%s opens %s', async (testID, title) => {
+    await openChapter(23);
+
+    await pressControls(testID);
+
+    expect(getTitle()).toHaveTextContent(title);
+  });
+
+  test('stops before chapter 1', async () => {
+    await openChapter(1);
+
+    expect(screen.getByTestId('reader.previousButton')).toBeDisabled();
+  });
+
+  test('day 26 starts at 119:97', async () => {
+    await renderApp({route: 'Reader', params: DAY_26});
+
+    expect(screen.getAllByTestId(/^reader\.verse\./)[0]).toHaveProp(
+      'testID',
+      'reader.verse.97',
+    );
+  });
+
+  test.each([
+    [DAY_25, 'המשך לפרק קיט, פסוק צז'],
+    [DAY_26, 'המשך לפרק קכ'],
+  ])(
+    'a completed portion offers what follows it: %j',
+    async (params, label) => {
+      await renderApp({route: 'Reader', params});
+
+      await pressControls('reader.nextButton');
+
+      expect(screen.getByTestId('reader.continueButton')).toHaveAccessibleName(
+        label,
+      );
+    },
+  );
+
+  test('the offer opens the next chapter', async () => {
+    await renderApp({route: 'Reader', params: DAY_26});
+
+    await pressControls('reader.nextButton', 'reader.continueButton');
+
+    expect(getTitle()).toHaveTextContent('פרק קכ');
+  });
+
+  test('favorites open as one reading', async () => {
+    await renderApp({
+      route: 'Favorites',
+      favorites: createFavorites([121, 23]),
+    });
+
+    await pressControls('favorites.readAllButton', 'reader.nextButton');
+
+    expect(getTitle()).toHaveTextContent('פרק קכא');
+  });
+});
+
+describe('chapter 67', () => {
+  test('opens as a menorah', async () => {
+    await openChapter(67);
+
+    expect(screen.getByTestId('reader.menorah')).toBeOnTheScreen();
+  });
+
+  test('switches to plain verses', async () => {
+    await openChapter(67);
+
+    await pressControls('reader.layout.verses');
+
+    expect(screen.getAllByTestId(/^reader\.verse\./)).toHaveLength(8);
+  });
+});
+
+describe('full screen', () => {
+  test('keeps the screen awake', async () => {
+    const {services} = await openChapter(23);
+
+    await pressControls('reader.fullScreenButton');
+
+    expect(services.keepAwake.isActive()).toBe(true);
+  });
+
+  test('lets the screen sleep once it is left', async () => {
+    const {services} = await openChapter(23, {settings: {fullScreen: true}});
+
+    await pressControls('reader.exitFullScreenButton');
+
+    expect(services.keepAwake.isActive()).toBe(false);
+  });
+});
+
+if (Platform.OS === 'android') {
+  test.each([
+    ['leaves full screen', 'reader.fullScreenButton'],
+    ['closes a sheet', 'reader.displayButton'],
+  ])('the back button %s before it leaves the page', async (_, testID) => {
+    await openChapter(23);
+    await pressControls(testID);
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await advanceTimers();
+
+    expect(screen.getByTestId('reader.fullScreenButton')).toBeOnTheScreen();
+  });
+}
+
+describe('auto-scroll', () => {
+  async function startAutoScroll() {
+    const app = await openChapter(23);
+    await pressControls('reader.autoScrollButton');
+    return app;
+  }
+
+  test('keeps the screen awake while it runs', async () => {
+    const {services} = await startAutoScroll();
+
+    expect(services.keepAwake.isActive()).toBe(true);
+  });
+
+  test('lets the screen sleep once a touch pauses it', async () => {
+    const {services} = await startAutoScroll();
+
+    fireEvent(screen.getByTestId('reader.viewport'), 'touchStart');
+
+    expect(services.keepAwake.isActive()).toBe(false);
+  });
+
+  test('keeps its speed across a restart', async () => {
+    const {restart} = await startAutoScroll();
+    await pressControls('reader.autoScrollSpeed.increaseButton');
+
+    const {store} = await restart();
+
+    expect(store.getState().settings.autoScrollSpeed).toBe(5);
+  });
+});
+
+describe('the cost of chapter 119', () => {
+  beforeEach(() => VerseRow.mockClear());
+
+  test.each([1, 150])(
+    'opening at verse %i renders at most 30 verses',
+    async verseNumber => {
+      await renderApp({
+        route: 'Reader',
+        params: {chapterNumber: 119, verseNumber},
+      });
+
+      expect(new Set(getRenderedVerseNumbers()).size).toBeLessThanOrEqual(30);
+    },
+  );
+
+  test('scrolling through renders each verse once', async () => {
+    await openChapter(119);
+
+    await scrollToRow('reader.list', 170);
+
+    expect(getRenderedVerseNumbers()).toHaveLength(176);
+  });
+
+  test('scrolling writes to storage at most once a second', async () => {
+    const {services} = await openChapter(119);
+    const writeTimes = [];
+    services.storage.setItem.mockImplementation(async () =>
+      writeTimes.push(Date.now()),
+    );
+
+    await scrollToRow('reader.list', 170);
+
+    const intervals = writeTimes
+      .slice(1)
+      .map((time, index) => time - writeTimes[index]);
+    expect(intervals).not.toHaveLength(0);
+    expect(Math.min(...intervals)).toBeGreaterThanOrEqual(1000);
+  });
+
+  test.each([
+    ['reading.pinch', [{scale: 1.3}, {scale: 1.8}, {scale: 1}]],
+    [
+      'reading.swipe',
+      [{translationX: 40}, {translationX: 120}, {translationX: 10}],
+    ],
+  ])(
+    '%s renders no verse until it commits a change',
+    async (gestureTestId, events) => {
+      await openChapter(119);
+      VerseRow.mockClear();
+
+      act(() => fireGestureHandler(getByGestureTestId(gestureTestId), events));
+      await advanceTimers();
+
+      expect(getRenderedVerseNumbers()).toEqual([]);
+    },
+  );
+});
