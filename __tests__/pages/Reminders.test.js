@@ -184,3 +184,12 @@ test('a failure to schedule is shown until a retry succeeds', async () => {
     /^4 תזכורות/,
   );
 });
+
+test('a change of time zone asks for a restart', async () => {
+  const {services} = await renderReminders({dailyOn: true});
+
+  services.device.getTimeZone.mockReturnValue('Europe/London');
+  await setAppState('active');
+
+  expect(screen.getByTestId('reminders.banner.timeZone')).toBeOnTheScreen();
+});

@@ -56,6 +56,10 @@
       textarea {
         outline: none;
       }
+      /* A native multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Gesture Handler sets touch-action: none, which blocks touch scrolling. */
       [style*='touch-action: none']:not([role='slider']) {
         touch-action: pan-y !important;
@@ -81,6 +85,7 @@
       #panel li {
         display: grid;
         grid-template-columns: 1fr auto;
+        align-items: center;
         gap: 4px;
         padding: 12px;
         border-radius: 12px;

@@ -6,6 +6,7 @@ import {useAppTheme} from '../../hooks/useAppTheme';
 import {useCitySummary} from '../../hooks/useCitySummary';
 import {useIsSavingEnabled} from '../../hooks/useIsSavingEnabled';
 import {useSetting} from '../../hooks/useSetting';
+import {getCity} from '../../logic/calendar/cities';
 import {
   formatCityName,
   formatCountryName,
@@ -17,12 +18,13 @@ import {RADIUS, SPACING} from '../../styles/tokens';
 export default function CityList({rows, ...listProps}) {
   const {colors} = useAppTheme();
   const [selectedId, setSelectedId] = useSetting('cityId');
+  const selectedCity = getCity(selectedId);
   const isSavingEnabled = useIsSavingEnabled();
   const {caption} = useCitySummary();
 
-  function selectCity(cityId) {
+  function selectCity(city) {
     Keyboard.dismiss();
-    setSelectedId(cityId);
+    setSelectedId(city?.id ?? null);
   }
 
   function renderRow({item: {type, key, city}, index}) {
@@ -33,8 +35,7 @@ export default function CityList({rows, ...listProps}) {
         </View>
       );
     }
-    const cityId = city?.id ?? null;
-    const isSelected = cityId === selectedId;
+    const isSelected = city === selectedCity;
     return (
       <RadioRow
         testID={`cityPicker.${key}`}
@@ -48,7 +49,7 @@ export default function CityList({rows, ...listProps}) {
           rows[index - 1]?.type === 'city' ? styles.separated : styles.first,
           rows[index + 1]?.type !== 'city' && styles.last,
         ]}
-        onPress={() => selectCity(cityId)}
+        onPress={() => selectCity(city)}
       />
     );
   }
