@@ -70,3 +70,20 @@ test('the contents sheet scrolls to a distant heading', async ({page}) => {
     {ratio: 0.9},
   );
 });
+
+test('the bottom button reaches the last item of the editor', async ({
+  page,
+}) => {
+  await openApp(page);
+
+  await tapControls(
+    page,
+    'home.prayersButton',
+    'prayers.editButton',
+    'prayerListEditor.bottomButton',
+  );
+
+  await expect(
+    page.getByTestId('prayerListEditor.item.psalmsClosing'),
+  ).toBeInViewport();
+});

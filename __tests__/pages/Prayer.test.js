@@ -1,6 +1,18 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {updateSettings} from '../../data/store/settingsSlice';
 import {CLOCK_POLL_INTERVAL_MS} from '../../hooks/useCalendarDay';
-import {advanceTimers, renderApp, setAppState} from '../../test/renderApp';
+import {
+  NAME_READING_ID,
+  PRAYER_IDS,
+  getCatalogEntry,
+} from '../../logic/prayers/prayerCatalog';
+import {GENDERS, RITES} from '../../logic/prayers/rites';
+import {
+  advanceTimers,
+  pressControls,
+  renderApp,
+  setAppState,
+} from '../../test/renderApp';
 import {scrollToRow} from '../../test/scrollList';
 
 const OMER_FOURTH_NIGHT = '2027-04-25T21:00:00+03:00';
@@ -11,13 +23,6 @@ function renderPrayer(prayerId, options) {
   return renderApp({route: 'Prayer', params: {prayerId}, ...options});
 }
 
-async function pressControls(user, ...testIDs) {
-  for (const testID of testIDs) {
-    await user.press(screen.getByTestId(testID));
-    await advanceTimers();
-  }
-}
-
 function getUnpointedText(node) {
   return typeof node === 'string'
     ? node.replace(/[\u05B0-\u05BC\u05C1\u05C2\u05C7]/g, '')
@@ -26,6 +31,16 @@ function getUnpointedText(node) {
 
 function getText(testID = 'prayer.list') {
   return getUnpointedText(screen.getByTestId(testID));
+}
+
+/** Returns each rite and gender for which the prayer has a different text. */
+function getDistinctForms(prayerId) {
+  const {hasRiteVariants, genderedRites} = getCatalogEntry(prayerId);
+  const rites = hasRiteVariants ? RITES : ['sephardi'];
+  return rites.flatMap(rite => {
+    const genders = genderedRites.includes(rite) ? GENDERS : ['m'];
+    return genders.map(gender => ({rite, gender}));
+  });
 }
 
 describe('grace after meals', () => {
@@ -74,23 +89,32 @@ test.each(['birkatHamazon', 'midnightTikkun'])(
   },
 );
 
+test('every prayer renders in every rite and gender', async () => {
+  const {navigate, store} = await renderApp();
+
+  for (const prayerId of PRAYER_IDS.filter(id => id !== NAME_READING_ID)) {
+    await navigate('Prayer', {prayerId});
+    for (const form of getDistinctForms(prayerId)) {
+      await act(async () => store.dispatch(updateSettings(form)));
+
+      expect(screen.getAllByTestId(/^prayer\.row\./)).not.toHaveLength(0);
+    }
+  }
+});
+
 describe('choices', () => {
   test('the rite sheet changes the wording', async () => {
-    const {user} = await renderPrayer('chanukahCandles');
+    await renderPrayer('chanukahCandles');
 
-    await pressControls(
-      user,
-      'prayer.riteButton',
-      'prayer.riteSheet.ashkenazi',
-    );
+    await pressControls('prayer.riteButton', 'prayer.riteSheet.ashkenazi');
 
     expect(getText()).toContain('להדליק נר של חנכה');
   });
 
   test('the gender sheet changes the wording', async () => {
-    const {user} = await renderPrayer('morningBlessings');
+    await renderPrayer('morningBlessings');
 
-    await pressControls(user, 'prayer.genderButton', 'prayer.genderSheet.f');
+    await pressControls('prayer.genderButton', 'prayer.genderSheet.f');
 
     expect(screen.getByText('מוֹדָה')).toBeOnTheScreen();
   });
@@ -102,10 +126,9 @@ describe('choices', () => {
   });
 
   test('the foods and their origin change the closing blessing', async () => {
-    const {user} = await renderPrayer('meeinShalosh');
+    await renderPrayer('meeinShalosh');
 
     await pressControls(
-      user,
       'prayer.food.wine',
       'prayer.food.grain',
       'prayer.israelFood.wine',
@@ -115,25 +138,24 @@ describe('choices', () => {
   });
 
   test('the last food cannot be cleared', async () => {
-    const {user} = await renderPrayer('meeinShalosh');
+    await renderPrayer('meeinShalosh');
 
-    await pressControls(user, 'prayer.food.grain');
+    await pressControls('prayer.food.grain');
 
     expect(screen.getByRole('checkbox', {name: 'מזונות'})).toBeChecked();
   });
 
   test('an insert that is switched on lasts for one reading', async () => {
-    const {user, navigate} = await renderPrayer('meeinShalosh');
+    const {navigate} = await renderPrayer('meeinShalosh');
 
     await pressControls(
-      user,
       'prayer.contentsButton',
       'prayer.insertSwitch.shabbat',
       'prayer.contentsSheet.closeButton',
     );
     expect(getText()).toContain('ורצה והחליצנו');
 
-    await pressControls(user, 'prayer.backButton');
+    await pressControls('prayer.backButton');
     await navigate('Prayer', {prayerId: 'meeinShalosh'});
     expect(getText()).not.toContain('ורצה והחליצנו');
   });
@@ -171,10 +193,10 @@ describe('the Omer', () => {
 });
 
 test('picking the second night of Chanukah removes Shehecheyanu', async () => {
-  const {user} = await renderPrayer('chanukahCandles');
+  await renderPrayer('chanukahCandles');
   expect(getText()).toContain('שהחינו');
 
-  await pressControls(user, 'prayer.nightPicker.increaseButton');
+  await pressControls('prayer.nightPicker.increaseButton');
 
   expect(getText()).not.toContain('שהחינו');
 });
@@ -191,10 +213,10 @@ describe('when the day turns during a reading', () => {
   }
 
   test('the text stays until the reader updates it', async () => {
-    const {user} = await readPastSunset('meeinShalosh');
+    await readPastSunset('meeinShalosh');
     expect(getText()).toContain('ורצה והחליצנו');
 
-    await pressControls(user, 'prayer.refreshButton');
+    await pressControls('prayer.refreshButton');
 
     expect(getText()).not.toContain('ורצה והחליצנו');
   });

@@ -1,7 +1,8 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
+import prayerLoaders from '../../data/generated/prayerLoaders';
 import {PRAYER_IDS} from '../../logic/prayers/prayerCatalog';
 import {createPrayerListItems} from '../../test/createPrayerListItems';
-import {advanceTimers, renderApp} from '../../test/renderApp';
+import {pressControls, renderApp} from '../../test/renderApp';
 
 const CHANUKAH_EVE = '2027-12-24T15:30:00+02:00';
 
@@ -14,14 +15,9 @@ function getListedGroups() {
   );
 }
 
-async function pressControl(user, testID) {
-  await user.press(screen.getByTestId(testID));
-  await advanceTimers();
-}
-
 describe('the list editor (acceptance check 7)', () => {
   test('disables Add divider at the fifth divider', async () => {
-    const {user} = await renderApp({
+    await renderApp({
       route: 'PrayerListEditor',
       prayerList: createPrayerListItems([
         'divider1',
@@ -31,7 +27,7 @@ describe('the list editor (acceptance check 7)', () => {
       ]),
     });
 
-    await pressControl(user, 'prayerListEditor.addDividerButton');
+    await pressControls('prayerListEditor.addDividerButton');
 
     expect(screen.getByLabelText('הוספת מפריד (5 מתוך 5)')).toBeDisabled();
   });
@@ -68,24 +64,26 @@ describe('reordering without a drag', () => {
   });
 
   test('the sheet of a handle moves a prayer to the top', async () => {
-    const {user, store} = await renderApp({
+    const {store} = await renderApp({
       route: 'PrayerListEditor',
       prayerList,
     });
 
-    await pressControl(user, 'prayerListEditor.handle.challah');
-    await pressControl(user, 'prayerListEditor.moveSheet.moveToTop');
+    await pressControls(
+      'prayerListEditor.handle.challah',
+      'prayerListEditor.moveSheet.moveToTop',
+    );
 
     expect(store.getState().prayerList[0].prayerId).toBe('challah');
   });
 
   test('deleting a divider joins the prayers around it', async () => {
-    const {user, navigate} = await renderApp({
+    const {navigate} = await renderApp({
       route: 'PrayerListEditor',
       prayerList,
     });
 
-    await pressControl(user, 'prayerListEditor.remove.divider1');
+    await pressControls('prayerListEditor.remove.divider1');
     await navigate('Prayers');
 
     expect(getListedGroups()[0].slice(0, 2)).toEqual(['tzitzit', 'challah']);
@@ -94,33 +92,37 @@ describe('reordering without a drag', () => {
 
 describe('a hidden prayer (acceptance check 8)', () => {
   test('leaves the list and opens from More prayers', async () => {
-    const {user} = await renderApp({route: 'Prayers'});
+    await renderApp({route: 'Prayers'});
 
-    await pressControl(user, 'prayers.editButton');
-    await pressControl(user, 'prayerListEditor.item.hannahPrayer');
-    await pressControl(user, 'prayerListEditor.backButton');
+    await pressControls(
+      'prayers.editButton',
+      'prayerListEditor.item.hannahPrayer',
+      'prayerListEditor.backButton',
+    );
     expect(getListedGroups().flat()).not.toContain('hannahPrayer');
 
-    await pressControl(user, 'prayers.moreButton');
-    await pressControl(user, 'prayers.hidden.prayer.hannahPrayer');
+    await pressControls(
+      'prayers.moreButton',
+      'prayers.hidden.prayer.hannahPrayer',
+    );
     expect(screen.getByRole('heading', {name: 'תפילת חנה'})).toBeOnTheScreen();
   });
 
   test('More prayers says so when there is none', async () => {
-    const {user} = await renderApp({route: 'Prayers'});
+    await renderApp({route: 'Prayers'});
 
-    await pressControl(user, 'prayers.moreButton');
+    await pressControls('prayers.moreButton');
 
     expect(screen.getByText(/אין תפילות מוסתרות/)).toBeOnTheScreen();
   });
 
   test('the empty list leads to the editor', async () => {
-    const {user} = await renderApp({
+    await renderApp({
       route: 'Prayers',
       prayerList: createPrayerListItems(PRAYER_IDS, PRAYER_IDS),
     });
 
-    await pressControl(user, 'prayers.empty.editButton');
+    await pressControls('prayers.empty.editButton');
 
     expect(screen.getByTestId('prayerListEditor')).toBeOnTheScreen();
   });
@@ -136,40 +138,42 @@ describe('seasonal prayers', () => {
   });
 
   test('the Omer is listed out of season only in always mode', async () => {
-    const {user} = await renderApp({route: 'Prayers'});
+    await renderApp({route: 'Prayers'});
     expect(getListedGroups().flat()).not.toContain('omerCount');
 
-    await pressControl(user, 'prayers.editButton');
-    await pressControl(user, 'prayerListEditor.seasonalMode.always');
-    await pressControl(user, 'prayerListEditor.backButton');
+    await pressControls(
+      'prayers.editButton',
+      'prayerListEditor.seasonalMode.always',
+      'prayerListEditor.backButton',
+    );
 
     expect(getListedGroups().flat()).toContain('omerCount');
   });
 
   test('the card on Home opens the prayer in season', async () => {
-    const {user} = await renderApp({now: CHANUKAH_EVE});
+    await renderApp({now: CHANUKAH_EVE});
 
-    await pressControl(user, 'home.prayer.chanukahCandles');
+    await pressControls('home.prayer.chanukahCandles');
 
     expect(screen.getByTestId('prayer.night')).toHaveTextContent('נר ראשון');
   });
 });
 
 test('the list opens chapter 119 by name', async () => {
-  const {user} = await renderApp({route: 'Prayers'});
+  await renderApp({route: 'Prayers'});
 
-  await pressControl(user, 'prayers.prayer.nameReading');
+  await pressControls('prayers.prayer.nameReading');
 
   expect(screen.getByTestId('nameReading')).toBeOnTheScreen();
 });
 
 test('a psalm of praise opens in the Reader', async () => {
-  const {user} = await renderApp({
+  await renderApp({
     route: 'Prayer',
     params: {prayerId: 'praisePsalms'},
   });
 
-  await pressControl(user, 'prayer.chapter.150');
+  await pressControls('prayer.chapter.150');
 
   expect(screen.getByTestId('reader.title')).toHaveTextContent('פרק קנ');
 });
@@ -177,13 +181,13 @@ test('a psalm of praise opens in the Reader', async () => {
 test.each(['psalmsOpening', 'psalmsClosing'])(
   'the Reader expands %s in place',
   async prayerId => {
-    const {user} = await renderApp({
+    await renderApp({
       route: 'Reader',
       params: {chapterNumbers: [117], title: 'קריאה'},
     });
     expect(screen.queryByTestId(`reader.${prayerId}.text`)).toBeNull();
 
-    await pressControl(user, `reader.${prayerId}`);
+    await pressControls(`reader.${prayerId}`);
 
     expect(screen.getByTestId(`reader.${prayerId}.text`)).toHaveTextContent(
       'יְהִי רָצוֹן',
@@ -191,3 +195,20 @@ test.each(['psalmsOpening', 'psalmsClosing'])(
     );
   },
 );
+
+test('only the text of an opened prayer is loaded', async () => {
+  const prayerIds = Object.keys(prayerLoaders);
+  prayerIds.forEach(prayerId => jest.spyOn(prayerLoaders, prayerId));
+  await renderApp({now: CHANUKAH_EVE});
+
+  await pressControls(
+    'home.readButton',
+    'reader.backButton',
+    'home.prayersButton',
+    'prayers.prayer.challah',
+  );
+
+  expect(
+    prayerIds.filter(id => prayerLoaders[id].mock.calls.length > 0),
+  ).toEqual(['challah']);
+});

@@ -3,6 +3,7 @@ import {createPrayerListItems} from '../../test/createPrayerListItems';
 import {tapControls} from '../fixtures';
 import {captureScene} from './captureScene';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const CHANUKAH_ROSH_CHODESH = '2026-12-10T10:00:00+02:00';
 const FRIDAY_EVENING = '2026-12-11T17:00:00+02:00';
 const OMER_NIGHT = '2027-05-14T21:00:00+03:00';
@@ -116,6 +117,12 @@ capturePrayer('omer-daytime', 'omerCount', {now: OMER_DAYTIME});
 capturePrayer('omer-out-of-season', 'omerCount', {});
 capturePrayer('trees-out-of-season', 'treesBlessing', {});
 
+captureScene('prayer-day-changed', {now: OMER_NIGHT}, async page => {
+  await tapControls(page, 'home.prayer.omerCount');
+  await page.getByTestId('prayer.nightCard').waitFor();
+  await page.clock.setFixedTime(Date.now() + DAY_MS);
+  await page.getByTestId('prayer.refreshButton').waitFor();
+});
 captureScene('home-seasonal-prayers', {now: '2027-04-25T21:00:00+03:00'});
 captureScene('reader-opening-prayer', {}, page =>
   tapControls(page, 'home.readButton', 'reader.psalmsOpening'),

@@ -18,7 +18,7 @@ export default function PrayerPage({route}) {
   const refreshBanner = (
     <View style={[CONTENT_COLUMN, styles.banner]}>
       <Banner
-        tone="accent"
+        tone="primary"
         icon="update"
         message={translate('prayers.dayChanged.message')}
         action={{
