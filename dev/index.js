@@ -1,4 +1,5 @@
 import './enableRtl';
+import './enableFontScale';
 import './enableLongPressDrag';
 import {AppRegistry, StyleSheet, View} from 'react-native';
 import App from '../App';

@@ -30,13 +30,16 @@ export const test = baseTest.extend({
 });
 
 /** Opens the preview at `now`. The other options are the first stored state. */
-export async function openApp(page, {now = DEFAULT_NOW, ...storedState} = {}) {
+export async function openApp(
+  page,
+  {now = DEFAULT_NOW, fontScale = 1, ...storedState} = {},
+) {
   await page.addInitScript(items => {
     if (localStorage.length === 0) {
       Object.assign(localStorage, items);
     }
   }, createStoredItems(storedState));
-  await page.goto(`/?now=${encodeURIComponent(now)}`);
+  await page.goto(`/?${new URLSearchParams({now, fontScale})}`);
   await page.getByTestId('home.readButton').waitFor();
   await page.evaluate(() =>
     Promise.all([...document.fonts].map(font => font.load())),

@@ -1,28 +1,17 @@
-import {createContext, useContext, useMemo, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {createContext, useContext, useMemo} from 'react';
 import {getCalendarDay} from '../logic/calendar/calendarDay';
 import {getCity} from '../logic/calendar/cities';
+import {useClockSnapshot} from './useClockSnapshot';
 import {useServices} from './useServices';
 import {useSetting} from './useSetting';
 
-export const CLOCK_POLL_INTERVAL_MS = 10000;
-
 const CalendarDayContext = createContext(null);
-
-function subscribeToClock(onTick) {
-  const timer = setInterval(onTick, CLOCK_POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', onTick);
-  return () => {
-    clearInterval(timer);
-    subscription.remove();
-  };
-}
 
 export function CalendarDayProvider({children}) {
   const {clock, device} = useServices();
   const [cityId] = useSetting('cityId');
   // A string snapshot compares by value, so a tick renders only if the day changed.
-  const serializedDay = useSyncExternalStore(subscribeToClock, () =>
+  const serializedDay = useClockSnapshot(() =>
     JSON.stringify(
       getCalendarDay({
         now: clock.getNow(),

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {SLOW_READ_TIMEOUT_MS} from '../../data/store/createAppStore';
-import {CLOCK_POLL_INTERVAL_MS} from '../../hooks/useCalendarDay';
+import {CLOCK_POLL_INTERVAL_MS} from '../../hooks/useClockSnapshot';
 import {createFavorites, createStoredItems} from '../../test/createStoredItems';
 import {createFakeStorage} from '../../test/fakes/createFakeStorage';
 import {advanceTimers, pressControls, renderApp} from '../../test/renderApp';

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {PALETTES} from '../../styles/palettes';
 import {createFavorites} from '../../test/createStoredItems';
-import {CLOCK_POLL_INTERVAL_MS} from '../../hooks/useCalendarDay';
+import {CLOCK_POLL_INTERVAL_MS} from '../../hooks/useClockSnapshot';
 import {advanceTimers, renderApp, setAppState} from '../../test/renderApp';
 
 const getPortionTitle = () => screen.getByTestId('home.dailyPortion');

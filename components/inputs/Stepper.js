@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   level: {flex: 1, gap: SPACING.xs},
   labels: {
     alignItems: 'center',
+    columnGap: SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

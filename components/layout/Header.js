@@ -1,11 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {useInterfaceTextScale} from '../../hooks/useInterfaceTextScale';
 import {translate} from '../../logic/localization/localization';
 import {CONTENT_COLUMN, SPACING} from '../../styles/tokens';
 import IconButton from '../buttons/IconButton';
 import Text from '../text/Text';
 
-/** The title bar. A tab's has no back button. `children` are its actions. */
+const MIN_TITLE_WIDTH = 96;
+
+/**
+ * The title bar; a tab's has no back button. `children` are its actions, which
+ * move to a second line when they would squeeze the title.
+ */
 export default function Header({
   title,
   subtitle,
@@ -14,6 +20,7 @@ export default function Header({
   children,
 }) {
   const navigation = useNavigation();
+  const minWidth = MIN_TITLE_WIDTH * useInterfaceTextScale();
 
   return (
     <View style={[CONTENT_COLUMN, styles.header, isTab && styles.tabHeader]}>
@@ -25,7 +32,7 @@ export default function Header({
           onPress={() => navigation.goBack()}
         />
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, {minWidth}]}>
         <Text role="heading" variant={isTab ? 'display' : 'title'}>
           {title}
         </Text>
@@ -38,7 +45,7 @@ export default function Header({
           </Text>
         ) : null}
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -47,9 +54,12 @@ const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     minHeight: 60,
     padding: SPACING.xs,
   },
   tabHeader: {paddingEnd: SPACING.sm, paddingStart: SPACING.lg},
+  actions: {alignItems: 'center', flexDirection: 'row'},
   titles: {flex: 1, paddingHorizontal: SPACING.xs},
 });

@@ -1,19 +1,15 @@
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectFavoriteChapterNumbers} from '../../data/store/favoritesSlice';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useContentWidth} from '../../hooks/useContentWidth';
+import {useInterfaceTextScale} from '../../hooks/useInterfaceTextScale';
 import {formatHebrewNumeral} from '../../logic/hebrew/numerals';
 import {translate} from '../../logic/localization/localization';
 import {getChapter} from '../../logic/psalms/chapters';
 import {formatChapterTitle} from '../../logic/psalms/psalmLabels';
 import {shortenToWidth} from '../../logic/text/textWidth';
-import {
-  MAX_SYSTEM_FONT_SCALE,
-  RADIUS,
-  SPACING,
-  TYPOGRAPHY,
-} from '../../styles/tokens';
+import {RADIUS, SPACING, TYPOGRAPHY} from '../../styles/tokens';
 import Touchable from '../buttons/Touchable';
 import Icon from '../Icon';
 import Text from '../text/Text';
@@ -47,11 +43,8 @@ export default function ChapterRow({
   const isFavorite = useSelector(state =>
     selectFavoriteChapterNumbers(state).includes(chapterNumber),
   );
-  const fontScale = Math.min(
-    useWindowDimensions().fontScale,
-    MAX_SYSTEM_FONT_SCALE,
-  );
-  const badgeSize = scaleSize(BADGE_SIZE) * fontScale;
+  const textScale = useInterfaceTextScale();
+  const badgeSize = BADGE_SIZE * textScale;
   const starWidth = isFavorite ? scaleSize(STAR_SIZE) + SPACING.md : 0;
   const previewWidth =
     useContentWidth() -
@@ -60,7 +53,7 @@ export default function ChapterRow({
     starWidth -
     3 * SPACING.md -
     SPACING.xs;
-  const previewFontSize = TYPOGRAPHY.excerpt.fontSize * uiScale * fontScale;
+  const previewFontSize = TYPOGRAPHY.excerpt.fontSize * textScale;
   const shortPreview = shortenToWidth(preview, previewWidth / previewFontSize);
   const labelParts = [
     formatChapterTitle(chapterNumber),

@@ -1,8 +1,12 @@
 import {StyleSheet} from 'react-native';
+import {useContentWidth} from '../../hooks/useContentWidth';
+import {useInterfaceTextScale} from '../../hooks/useInterfaceTextScale';
 import {FONTS, RADIUS, SPACING} from '../../styles/tokens';
 import Touchable from '../buttons/Touchable';
 import Icon from '../Icon';
 import Text from '../text/Text';
+
+const MIN_TITLED_TOOLBAR_WIDTH = 275;
 
 /** Turns to the previous or next page; without `onPress` it is disabled. */
 export default function PageButton({
@@ -12,6 +16,9 @@ export default function PageButton({
   onPress,
   testID,
 }) {
+  const hasTitleSpace =
+    useContentWidth() / useInterfaceTextScale() >= MIN_TITLED_TOOLBAR_WIDTH;
+
   return (
     <Touchable
       testID={testID}
@@ -21,9 +28,11 @@ export default function PageButton({
       onPress={onPress}
       style={[styles.button, isNext && styles.next]}>
       {!isNext && <Icon name="chevron-right" color="primary" />}
-      <Text color="primary" isCentered style={styles.title}>
-        {title}
-      </Text>
+      {hasTitleSpace && (
+        <Text color="primary" isCentered style={styles.title}>
+          {title}
+        </Text>
+      )}
       {isNext && <Icon name="chevron-left" color="primary" />}
     </Touchable>
   );

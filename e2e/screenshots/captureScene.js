@@ -7,6 +7,7 @@ const SETTLE_DURATION_MS = 700;
 
 const test = baseTest.extend({
   variantSettings: [{}, {option: true}],
+  fontScale: [1, {option: true}],
   insets: [{top: 44, bottom: 24}, {option: true}],
 });
 
@@ -15,11 +16,12 @@ const test = baseTest.extend({
  * `appOptions` (see openApp) and running `prepareScene(page)`.
  */
 export function captureScene(name, appOptions, prepareScene) {
-  test(name, async ({page, variantSettings, insets}, {project}) => {
+  test(name, async ({page, variantSettings, fontScale, insets}, {project}) => {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await openApp(page, {
       ...appOptions,
+      fontScale,
       settings: {...appOptions.settings, ...variantSettings},
     });
     await prepareScene?.(page);

@@ -3,13 +3,19 @@ const baseConfig = require('../../playwright.config');
 
 const SMALL_PHONE = {viewport: {width: 320, height: 640}, insets: {top: 24}};
 
+const LARGEST_SIZES = {
+  ...SMALL_PHONE,
+  variantSettings: {textScale: 2.5, uiScale: 1.3},
+};
+
 const VARIANTS = {
   light: {},
   dark: {variantSettings: {theme: 'dark'}},
   lightNoir: {variantSettings: {theme: 'lightNoir'}},
   darkNoir: {variantSettings: {theme: 'darkNoir'}},
   small: SMALL_PHONE,
-  largest: {...SMALL_PHONE, variantSettings: {textScale: 2.5, uiScale: 1.3}},
+  largest: LARGEST_SIZES,
+  largestSystemFont: {...LARGEST_SIZES, fontScale: 2},
   tablet: {viewport: {width: 820, height: 1180}, insets: {top: 24, bottom: 20}},
   landscape: {
     viewport: {width: 844, height: 390},
