@@ -5,6 +5,8 @@ import {findMatches} from './findMatches';
 import {parseQuery} from './query';
 import {createSearchIndex} from './searchIndex';
 
+const countWords = text => text.split(' ').length;
+
 function listNames(getTexts) {
   return CHAPTERS.flatMap(chapter =>
     getTexts(chapter).map(text => ({chapterNumber: chapter.number, text})),
@@ -16,7 +18,7 @@ function listNames(getTexts) {
 const getNames = memoize(() => [
   ...listNames(chapter => chapter.commonNames).sort(
     (first, second) =>
-      first.text.length - second.text.length ||
+      countWords(first.text) - countWords(second.text) ||
       first.chapterNumber - second.chapterNumber,
   ),
   ...listNames(chapter => [formatChapterTitle(chapter.number)]),

@@ -94,21 +94,29 @@ function matchWithoutOneTerm(index, terms) {
     .flat();
 }
 
+function matchApproximately(index, terms) {
+  // No word has one letter: such a term is a verse number or unfinished.
+  const wordTerms = terms.filter(spellings => spellings[0].length > 1);
+  if (wordTerms.length === 0) {
+    return [];
+  }
+  const matches = matchInAnyOrder(index, wordTerms);
+  return matches.length > 0 || wordTerms.length === 1
+    ? matches
+    : matchWithoutOneTerm(index, wordTerms);
+}
+
 /**
  * Returns the texts of `index` that match `terms`, best first, as
- * `{textIndex, patternSources, isApproximate}`. `patternSources` are the patterns that
- * matched. An approximate match lacks one term or the order of the terms.
+ * `{textIndex, patternSources, isApproximate}`. `patternSources` locate the
+ * match. An approximate match lacks one term or the order of the terms.
  */
 export function findMatches(index, terms) {
   if (terms.length === 0) {
     return [];
   }
-  const phraseMatches = matchAsPhrase(index, terms);
-  if (phraseMatches.length > 0 || terms.length === 1) {
-    return phraseMatches;
-  }
-  const unorderedMatches = matchInAnyOrder(index, terms);
-  return unorderedMatches.length > 0
-    ? unorderedMatches
-    : matchWithoutOneTerm(index, terms);
+  const matches = matchAsPhrase(index, terms);
+  return matches.length > 0 || terms.length === 1
+    ? matches
+    : matchApproximately(index, terms);
 }

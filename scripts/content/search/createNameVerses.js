@@ -5,6 +5,20 @@ import {listVerses} from './listVerses';
 const MAX_OTHER_VERSE_COUNT = 3;
 // The verse is recited in prayer, so books whose verses stand alone come first.
 const PREFERRED_BOOK_IDS = ['Prov', 'Song', 'Isa', 'Deut'];
+// For these common names, the first verse in that order would be a rebuke.
+const PREFERRED_REFERENCES = [
+  'Deut.32.39', // רחל
+  'Gen.49.16', // דניאל
+  'Gen.49.13', // זלמן
+  'Isa.34.16', // דן
+  'Prov.16.31', // עזרא
+  'Prov.22.9', // טל
+];
+
+function isPreferredVerse({bookId, chapterNumber, verseNumber}) {
+  const reference = `${bookId}.${chapterNumber}.${verseNumber}`;
+  return PREFERRED_REFERENCES.includes(reference);
+}
 
 function groupByLetterPair(verses) {
   const groups = {};
@@ -18,10 +32,14 @@ function groupByLetterPair(verses) {
 
 function listOtherVerses(scripture) {
   const bookIds = Object.keys(scripture).filter(bookId => bookId !== 'Ps');
-  return [
+  const verses = [
     ...PREFERRED_BOOK_IDS.filter(bookId => bookIds.includes(bookId)),
     ...bookIds.filter(bookId => !PREFERRED_BOOK_IDS.includes(bookId)),
   ].flatMap(bookId => listVerses(scripture, bookId));
+  return [
+    ...verses.filter(isPreferredVerse),
+    ...verses.filter(verse => !isPreferredVerse(verse)),
+  ];
 }
 
 /**
