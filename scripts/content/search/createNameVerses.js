@@ -5,7 +5,7 @@ import {listVerses} from './listVerses';
 const MAX_OTHER_VERSE_COUNT = 3;
 // The verse is recited in prayer, so books whose verses stand alone come first.
 const PREFERRED_BOOK_IDS = ['Prov', 'Song', 'Isa', 'Deut'];
-// For these common names, the first verse in that order would be a rebuke.
+// For these common names, the first verse in that order is a poor fit.
 const PREFERRED_REFERENCES = [
   'Deut.32.39', // רחל
   'Gen.49.16', // דניאל
