@@ -1,4 +1,5 @@
 import {MD3LightTheme, configureFonts} from 'react-native-paper';
+import {getMaxFontScale} from './fontScaleLimits';
 import {PALETTES} from './palettes';
 import {FONTS, MIN_TARGET_SIZE, RADIUS} from './tokens';
 
@@ -23,7 +24,7 @@ function createPaperColors(palette) {
 }
 
 /** Returns the theme that both Paper and the app's own components read. */
-export function createTheme({themeId, uiScale, isMotionReduced}) {
+export function createTheme({themeId, uiScale, contentWidth, isMotionReduced}) {
   const palette = PALETTES[themeId];
   const scaleSize = size => Math.round(size * uiScale);
   return {
@@ -40,6 +41,7 @@ export function createTheme({themeId, uiScale, isMotionReduced}) {
     // Paper rounds a segmented button by five times this value.
     roundness: RADIUS.control / 5,
     uiScale,
+    maxFontScale: getMaxFontScale('interface', uiScale, contentWidth),
     scaleSize,
     targetSize: Math.max(MIN_TARGET_SIZE, scaleSize(MIN_TARGET_SIZE)),
     cardStyle: {

@@ -5,10 +5,6 @@ export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 680;
 export const DISABLED_OPACITY = 0.45;
 
-// At the largest text size, a higher system font scale would split words on a
-// 320-point screen.
-export const MAX_SYSTEM_FONT_SCALE = 1.5;
-
 // Width of the screen edges that belong to the back gesture.
 export const BACK_GESTURE_WIDTH = 32;
 

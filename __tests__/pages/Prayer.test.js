@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {updateSettings} from '../../data/store/settingsSlice';
-import {CLOCK_POLL_INTERVAL_MS} from '../../hooks/useCalendarDay';
+import {CLOCK_POLL_INTERVAL_MS} from '../../hooks/useClockSnapshot';
 import {
   NAME_READING_ID,
   PRAYER_IDS,

@@ -1,6 +1,7 @@
 import {useEffect, useMemo} from 'react';
 import {ThemeProvider as PaperThemeProvider} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
+import {useContentWidth} from '../../hooks/useContentWidth';
 import {useServices} from '../../hooks/useServices';
 import {useSetting} from '../../hooks/useSetting';
 import {createTheme} from '../../styles/createTheme';
@@ -9,10 +10,11 @@ export default function ThemeProvider({children}) {
   const {appearance} = useServices();
   const [themeId] = useSetting('theme');
   const [uiScale] = useSetting('uiScale');
+  const contentWidth = useContentWidth();
   const isMotionReduced = useReducedMotion();
   const theme = useMemo(
-    () => createTheme({themeId, uiScale, isMotionReduced}),
-    [themeId, uiScale, isMotionReduced],
+    () => createTheme({themeId, uiScale, contentWidth, isMotionReduced}),
+    [themeId, uiScale, contentWidth, isMotionReduced],
   );
 
   useEffect(() => {

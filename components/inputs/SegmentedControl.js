@@ -3,7 +3,6 @@ import {SegmentedButtons} from 'react-native-paper';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {
   DISABLED_OPACITY,
-  MAX_SYSTEM_FONT_SCALE,
   MIN_TARGET_SIZE,
   RADIUS,
   SPACING,
@@ -20,7 +19,7 @@ export default function SegmentedControl({
   isDisabled = false,
   testID,
 }) {
-  const {colors, scaleSize, targetSize} = useAppTheme();
+  const {colors, maxFontScale, scaleSize, targetSize} = useAppTheme();
   const labelStyle = {
     fontSize: scaleSize(TYPOGRAPHY.label.fontSize + 1),
     lineHeight: targetSize - 2 * PAPER_VERTICAL_PADDING,
@@ -29,7 +28,7 @@ export default function SegmentedControl({
     ...option,
     accessibilityLabel: option.label,
     disabled: isDisabled,
-    labelMaxFontSizeMultiplier: MAX_SYSTEM_FONT_SCALE,
+    labelMaxFontSizeMultiplier: maxFontScale,
     labelStyle: [
       styles.label,
       labelStyle,
@@ -67,6 +66,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: MIN_TARGET_SIZE,
   },
-  label: {marginHorizontal: -SPACING.sm, maxWidth: 400},
+  // Takes back most of Paper's fixed padding, so that five segments fit a phone.
+  label: {marginHorizontal: -SPACING.md, maxWidth: 400},
   disabled: {opacity: DISABLED_OPACITY},
 });

@@ -1,12 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme';
-import {
-  FONTS,
-  MAX_SYSTEM_FONT_SCALE,
-  RADIUS,
-  SPACING,
-} from '../../styles/tokens';
+import {FONTS, RADIUS, SPACING} from '../../styles/tokens';
 import Icon from '../Icon';
 import Text from '../text/Text';
 
@@ -24,7 +19,7 @@ export default function TextField({
   testID,
   ...inputProps
 }) {
-  const {colors, dark, scaleSize, targetSize} = useAppTheme();
+  const {colors, maxFontScale, dark, scaleSize, targetSize} = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const outlineStyle = {
@@ -50,7 +45,7 @@ export default function TextField({
           aria-label={label}
           disableFullscreenUI
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           style={[styles.input, inputStyle, style]}

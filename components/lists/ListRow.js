@@ -14,6 +14,7 @@ export default function ListRow({
   title,
   caption,
   value,
+  isAccented = false,
   trailing = <Icon name="chevron-left" color="textMuted" size={22} />,
   style,
   ...touchableProps
@@ -25,19 +26,24 @@ export default function ListRow({
       label={[title, value, caption].filter(Boolean).join(', ')}
       style={[styles.row, {minHeight: scaleSize(MIN_ROW_HEIGHT)}, style]}
       {...touchableProps}>
-      {icon && <IconBadge name={icon} />}
+      {icon &&
+        (isAccented ? (
+          <Icon name={icon} color="accent" size={32} />
+        ) : (
+          <IconBadge name={icon} />
+        ))}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text style={styles.wrapping}>{title}</Text>
-          {value ? (
-            <Text variant="label" color="textMuted" style={styles.wrapping}>
-              {value}
+        <View style={styles.titles}>
+          <Text variant={isAccented ? 'strong' : 'body'}>{title}</Text>
+          {caption ? (
+            <Text variant="caption" color="textMuted">
+              {caption}
             </Text>
           ) : null}
         </View>
-        {caption ? (
-          <Text variant="caption" color="textMuted">
-            {caption}
+        {value ? (
+          <Text variant="label" color="textMuted" style={styles.value}>
+            {value}
           </Text>
         ) : null}
       </View>
@@ -54,13 +60,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg - 2,
     paddingVertical: SPACING.sm + 2,
   },
-  texts: {flex: 1},
-  titleLine: {
+  texts: {
     alignItems: 'center',
     columnGap: SPACING.sm,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
   },
-  wrapping: {flexShrink: 1},
+  titles: {flexGrow: 1, flexShrink: 1},
+  value: {flexShrink: 1},
 });

@@ -4,7 +4,6 @@ import {useSetting} from '../../hooks/useSetting';
 import {formatHebrewNumeral} from '../../logic/hebrew/numerals';
 import {RADIUS, SPACING, TYPOGRAPHY} from '../../styles/tokens';
 import ReadingText from '../text/ReadingText';
-import Text from '../text/Text';
 
 const NUMERAL_WIDTH = 26;
 const MAX_NUMERAL_SCALE = 1.4;
@@ -31,14 +30,14 @@ export default function VerseRow({verse, isMarked = false, testID}) {
         !isCentered && styles.withMarginNumeral,
         isMarked && {backgroundColor: colors.accentContainer},
       ]}>
-      <Text
+      <ReadingText
         variant="caption"
         color="accent"
         scale={numeralScale}
         isCentered
         style={!isCentered && marginNumeralStyle}>
         {formatHebrewNumeral(verse.verseNumber)}
-      </Text>
+      </ReadingText>
       <ReadingText style={[styles.text, !isCentered && styles.fill]}>
         {isCentered ? verse.lines.join('\n') : verse.text}
       </ReadingText>

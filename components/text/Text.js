@@ -1,6 +1,6 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme';
-import {MAX_SYSTEM_FONT_SCALE, TYPOGRAPHY} from '../../styles/tokens';
+import {TYPOGRAPHY} from '../../styles/tokens';
 
 /**
  * `variant` names a TYPOGRAPHY entry and `color` a palette role. The size
@@ -14,13 +14,13 @@ export default function Text({
   style,
   ...textProps
 }) {
-  const {colors, uiScale} = useAppTheme();
+  const {colors, maxFontScale, uiScale} = useAppTheme();
   const {fontFamily, fontSize, lineHeight} = TYPOGRAPHY[variant];
   const sizeFactor = scale ?? uiScale;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         isCentered ? styles.centered : styles.startAligned,
         {

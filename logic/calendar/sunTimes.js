@@ -4,10 +4,26 @@ import {DAY_MS, getLocalInstant} from './civilDate';
 
 const UNIX_EPOCH_DAY_NUMBER = 719163;
 const NIGHTFALL_DEGREES = 8.5;
+const HOUR_MS = DAY_MS / 24;
 
 function createZmanim({lat, lon, tz}, dayNumber) {
   const location = new GeoLocation(null, lat, lon, 0, tz);
   return new Zmanim(location, getLocalInstant(dayNumber), false);
+}
+
+/**
+ * Zmanim rounds in local time, so in the hour that the device repeats when
+ * daylight saving ends it always gives the earlier instant. The previous day's
+ * time shows which one is right.
+ */
+function getSunTime(city, dayNumber, selectTime) {
+  const time = selectTime(createZmanim(city, dayNumber));
+  const laterTime = new Date(time.getTime() + HOUR_MS);
+  if (laterTime.getHours() !== time.getHours()) {
+    return time;
+  }
+  const intervalMs = time - selectTime(createZmanim(city, dayNumber - 1));
+  return intervalMs < DAY_MS - HOUR_MS / 2 ? laterTime : time;
 }
 
 /**
@@ -21,11 +37,13 @@ export function getSolarDayNumber(city, instant) {
 
 /** Returns the sea-level sunset in `city` on the civil day `dayNumber`. */
 export function getSunset(city, dayNumber) {
-  return createZmanim(city, dayNumber).seaLevelSunset();
+  return getSunTime(city, dayNumber, zmanim => zmanim.seaLevelSunset());
 }
 
 /** Returns nightfall (8.5°), or null if the sun does not sink so far. */
 export function getNightfall(city, dayNumber) {
-  const nightfall = createZmanim(city, dayNumber).tzeit(NIGHTFALL_DEGREES);
+  const nightfall = getSunTime(city, dayNumber, zmanim =>
+    zmanim.tzeit(NIGHTFALL_DEGREES),
+  );
   return Number.isNaN(nightfall.getTime()) ? null : nightfall;
 }

@@ -16,27 +16,29 @@ import search from './translations/search.json';
 import settings from './translations/settings.json';
 
 const i18n = new I18n(
-  {
-    he: {
-      about,
-      calendar,
-      cities,
-      common,
-      home,
-      nameReading,
-      prayers,
-      psalms,
-      psalmsIndex,
-      random,
-      reader,
-      reminders,
-      scripture,
-      search,
-      settings,
-    },
-  },
+  {},
   {locale: 'he', defaultLocale: 'he', missingBehavior: 'error'},
 );
+// The constructor would deep-copy every string, which slows start-up.
+i18n.translations = {
+  he: {
+    about,
+    calendar,
+    cities,
+    common,
+    home,
+    nameReading,
+    prayers,
+    psalms,
+    psalmsIndex,
+    random,
+    reader,
+    reminders,
+    scripture,
+    search,
+    settings,
+  },
+};
 
 /** Returns the Hebrew text for `key`; `values.count` selects a plural form. */
 export function translate(key, values) {

@@ -1,7 +1,7 @@
 import {useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import IconButton from '../../components/buttons/IconButton';
-import ScrollEdgeButton from '../../components/buttons/ScrollEdgeButton';
+import ScrollEdgeButtons from '../../components/buttons/ScrollEdgeButtons';
 import EmptyState from '../../components/EmptyState';
 import TextField from '../../components/inputs/TextField';
 import Header from '../../components/layout/Header';
@@ -43,20 +43,11 @@ export default function CityPickerPage() {
         testIDPrefix="cityPicker"
         title={translate('cities.title')}
         subtitle={name}>
-        {!isSearching && (
-          <>
-            <ScrollEdgeButton
-              testIDPrefix="cityPicker"
-              edge="top"
-              onPress={() => listRef.current.scrollToTop({animated: false})}
-            />
-            <ScrollEdgeButton
-              testIDPrefix="cityPicker"
-              edge="bottom"
-              onPress={() => listRef.current.scrollToEnd({animated: false})}
-            />
-          </>
-        )}
+        <ScrollEdgeButtons
+          testIDPrefix="cityPicker"
+          listRef={listRef}
+          rowCount={rows.length}
+        />
       </Header>
       <View style={[CONTENT_COLUMN, styles.search]}>
         <TextField

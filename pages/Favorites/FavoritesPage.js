@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '../../components/buttons/Button';
-import ScrollEdgeButton from '../../components/buttons/ScrollEdgeButton';
+import ScrollEdgeButtons from '../../components/buttons/ScrollEdgeButtons';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/layout/Header';
 import Screen from '../../components/layout/Screen';
@@ -12,8 +12,6 @@ import ChapterRow from '../../components/lists/ChapterRow';
 import {selectFavoriteChapterNumbers} from '../../data/store/favoritesSlice';
 import {translate} from '../../logic/localization/localization';
 import {CONTENT_COLUMN, SPACING} from '../../styles/tokens';
-
-const LONG_LIST_LENGTH = 10;
 
 export default function FavoritesPage({navigation}) {
   const listRef = useRef(null);
@@ -37,20 +35,11 @@ export default function FavoritesPage({navigation}) {
         testIDPrefix="favorites"
         title={title}
         subtitle={count > 0 && translate('psalms.chapterCount', {count})}>
-        {count >= LONG_LIST_LENGTH && (
-          <>
-            <ScrollEdgeButton
-              testIDPrefix="favorites"
-              edge="top"
-              onPress={() => listRef.current.scrollToTop({animated: false})}
-            />
-            <ScrollEdgeButton
-              testIDPrefix="favorites"
-              edge="bottom"
-              onPress={() => listRef.current.scrollToEnd({animated: false})}
-            />
-          </>
-        )}
+        <ScrollEdgeButtons
+          testIDPrefix="favorites"
+          listRef={listRef}
+          rowCount={count}
+        />
       </Header>
       {count === 0 ? (
         <ScrollColumn>

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/buttons/Button';
-import ScrollEdgeButton from '../../components/buttons/ScrollEdgeButton';
+import ScrollEdgeButtons from '../../components/buttons/ScrollEdgeButtons';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/layout/Header';
 import Screen from '../../components/layout/Screen';
@@ -15,7 +15,6 @@ import ResultCard from './ResultCard';
 import SearchForm from './SearchForm';
 import {useSearch} from './useSearch';
 
-const LONG_LIST_LENGTH = 10;
 // New results replace the old ones, so there is no row to keep in view.
 const NO_SCROLL_ANCHOR = {disabled: true};
 
@@ -57,20 +56,11 @@ export default function SearchPage({navigation}) {
   return (
     <Screen testID="search">
       <Header isTab title={translate('search.title')}>
-        {results.length >= LONG_LIST_LENGTH && (
-          <>
-            <ScrollEdgeButton
-              testIDPrefix="search"
-              edge="top"
-              onPress={() => listRef.current.scrollToTop({animated: false})}
-            />
-            <ScrollEdgeButton
-              testIDPrefix="search"
-              edge="bottom"
-              onPress={() => listRef.current.scrollToEnd({animated: false})}
-            />
-          </>
-        )}
+        <ScrollEdgeButtons
+          testIDPrefix="search"
+          listRef={listRef}
+          rowCount={results.length}
+        />
         {filters.length > 0 && (
           <Button
             testID="search.clearFiltersButton"
