@@ -40,6 +40,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     {
