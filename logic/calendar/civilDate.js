@@ -1,7 +1,9 @@
 import {abs2greg, greg2abs} from '@hebcal/hdate';
 
 export const MINUTE_MS = 60 * 1000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 export const SUNDAY = 1;
 export const SATURDAY = 7;
 
@@ -12,7 +14,7 @@ export function getCivilDayNumber(instant) {
 
 /** Returns the weekday of `dayNumber`; Sunday is 1. */
 export function getWeekday(dayNumber) {
-  return (dayNumber % 7) + 1;
+  return (dayNumber % DAYS_PER_WEEK) + 1;
 }
 
 /** Returns the instant of a device wall-clock time on the day `dayNumber`. */
