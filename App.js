@@ -9,14 +9,18 @@ import StorageGate from './components/app/StorageGate';
 import ThemeProvider from './components/app/ThemeProvider';
 import PopupHost from './components/popups/PopupHost';
 import {createAppStore} from './data/store/createAppStore';
+import {useAppStateChange} from './hooks/useAppStateChange';
 import {CalendarDayProvider} from './hooks/useCalendarDay';
 import {ReminderSchedulingProvider} from './hooks/useReminderScheduling';
 import {ServicesContext} from './hooks/useServices';
 
 export default function App({services}) {
-  const [{store, recoverStorage}] = useState(() =>
+  const [{store, recoverStorage, flushStorage}] = useState(() =>
     createAppStore(services.storage),
   );
+
+  // redux-persist writes from a timer, and Android stops timers in the background.
+  useAppStateChange(flushStorage);
 
   return (
     <ServicesContext value={services}>

@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     flexGrow: 1,
-    flexShrink: 1,
+    // With flexShrink, Yoga would squeeze this instead of wrapping the action.
+    maxWidth: '100%',
     gap: SPACING.md,
     paddingVertical: SPACING.xs,
   },

@@ -154,6 +154,20 @@ test.describe('auto-scroll', () => {
   });
 });
 
+test('a rotation during auto-scroll keeps the verse', async ({page}) => {
+  await openReader(
+    page,
+    {chapterNumber: 119, verseNumber: 97},
+    {autoScrollSpeed: 1},
+  );
+  await tapControls(page, 'reader.autoScrollButton');
+
+  await page.setViewportSize({width: 844, height: 390});
+  await page.waitForTimeout(1000);
+
+  await expect(page.getByTestId('reader.verse.98')).toBeInViewport();
+});
+
 test('auto-scroll continues into the next chapter', async ({page}) => {
   await page.setViewportSize({width: 844, height: 390});
   await openReader(

@@ -1,5 +1,5 @@
 import {MD3LightTheme, configureFonts} from 'react-native-paper';
-import {getMaxFontScale} from './fontScaleLimits';
+import {combineScales} from './combineScales';
 import {PALETTES} from './palettes';
 import {FONTS, MIN_TARGET_SIZE, RADIUS} from './tokens';
 
@@ -24,7 +24,7 @@ function createPaperColors(palette) {
 }
 
 /** Returns the theme that both Paper and the app's own components read. */
-export function createTheme({themeId, uiScale, contentWidth, isMotionReduced}) {
+export function createTheme({themeId, uiScale, display, isMotionReduced}) {
   const palette = PALETTES[themeId];
   const scaleSize = size => Math.round(size * uiScale);
   return {
@@ -41,7 +41,8 @@ export function createTheme({themeId, uiScale, contentWidth, isMotionReduced}) {
     // Paper rounds a segmented button by five times this value.
     roundness: RADIUS.control / 5,
     uiScale,
-    maxFontScale: getMaxFontScale('interface', uiScale, contentWidth),
+    display,
+    interfaceTextScale: combineScales('interface', uiScale, display),
     scaleSize,
     targetSize: Math.max(MIN_TARGET_SIZE, scaleSize(MIN_TARGET_SIZE)),
     cardStyle: {

@@ -35,8 +35,13 @@ export async function pressControls(...testIDs) {
 
 /** Moves the app to `state`: active or background. */
 export async function setAppState(state) {
-  act(() => [...appStateListeners].forEach(listener => listener(state)));
-  await advanceTimers();
+  await act(async () =>
+    [...appStateListeners].forEach(listener => listener(state)),
+  );
+  // Android runs no timers in the background.
+  if (state === 'active') {
+    await advanceTimers();
+  }
 }
 
 async function launchApp(services, {route, params} = {}) {
@@ -53,6 +58,7 @@ async function launchApp(services, {route, params} = {}) {
   async function restart(launchOptions) {
     await setAppState('background');
     screen.unmount();
+    jest.clearAllTimers();
     return launchApp(services, launchOptions);
   }
 

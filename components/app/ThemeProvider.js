@@ -1,4 +1,5 @@
 import {useEffect, useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {ThemeProvider as PaperThemeProvider} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useContentWidth} from '../../hooks/useContentWidth';
@@ -11,10 +12,17 @@ export default function ThemeProvider({children}) {
   const [themeId] = useSetting('theme');
   const [uiScale] = useSetting('uiScale');
   const contentWidth = useContentWidth();
+  const {fontScale} = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const theme = useMemo(
-    () => createTheme({themeId, uiScale, contentWidth, isMotionReduced}),
-    [themeId, uiScale, contentWidth, isMotionReduced],
+    () =>
+      createTheme({
+        themeId,
+        uiScale,
+        display: {contentWidth, fontScale},
+        isMotionReduced,
+      }),
+    [themeId, uiScale, contentWidth, fontScale, isMotionReduced],
   );
 
   useEffect(() => {

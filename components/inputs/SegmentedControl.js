@@ -6,9 +6,11 @@ import {
   MIN_TARGET_SIZE,
   RADIUS,
   SPACING,
-  TYPOGRAPHY,
 } from '../../styles/tokens';
 
+const FONT_SIZE = 15;
+// Heebo's own line height, in ems.
+const NATURAL_LINE_HEIGHT = 1.47;
 const PAPER_VERTICAL_PADDING = 9;
 
 /** `options` is `[{value, label}]`. Segments wrap when their labels do not fit. */
@@ -19,16 +21,19 @@ export default function SegmentedControl({
   isDisabled = false,
   testID,
 }) {
-  const {colors, maxFontScale, scaleSize, targetSize} = useAppTheme();
-  const labelStyle = {
-    fontSize: scaleSize(TYPOGRAPHY.label.fontSize + 1),
-    lineHeight: targetSize - 2 * PAPER_VERTICAL_PADDING,
-  };
+  const {colors, interfaceTextScale, targetSize} = useAppTheme();
+  const fontSize = FONT_SIZE * interfaceTextScale;
+  const minHeight = targetSize - 2 * PAPER_VERTICAL_PADDING;
+  const paddingTop = Math.max(
+    0,
+    (minHeight - fontSize * NATURAL_LINE_HEIGHT) / 2,
+  );
+  const labelStyle = {fontSize, minHeight, paddingTop};
   const buttons = options.map(option => ({
     ...option,
     accessibilityLabel: option.label,
     disabled: isDisabled,
-    labelMaxFontSizeMultiplier: maxFontScale,
+    labelMaxFontSizeMultiplier: 1,
     labelStyle: [
       styles.label,
       labelStyle,
@@ -67,6 +72,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET_SIZE,
   },
   // Takes back most of Paper's fixed padding, so that five segments fit a phone.
-  label: {marginHorizontal: -SPACING.md, maxWidth: 400},
+  label: {lineHeight: undefined, marginHorizontal: -SPACING.md, maxWidth: 400},
   disabled: {opacity: DISABLED_OPACITY},
 });

@@ -33,7 +33,7 @@ export default function Stepper({
           <Text style={styles.label}>{label}</Text>
           <Text
             testID={`${testID}.value`}
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="label"
             color="textMuted">
             {valueLabel}

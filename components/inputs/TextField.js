@@ -1,11 +1,9 @@
-import {useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo, StyleSheet, TextInput, View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {FONTS, RADIUS, SPACING} from '../../styles/tokens';
 import Icon from '../Icon';
 import Text from '../text/Text';
-
-const FONT_SIZE = 17;
 
 /** `label` is the accessibility label; `trailing` is drawn inside the outline. */
 export default function TextField({
@@ -13,13 +11,14 @@ export default function TextField({
   icon,
   trailing,
   errorMessage,
+  fontSize = 17,
   style,
   onFocus,
   onBlur,
   testID,
   ...inputProps
 }) {
-  const {colors, maxFontScale, dark, scaleSize, targetSize} = useAppTheme();
+  const {colors, interfaceTextScale, dark, targetSize} = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const outlineStyle = {
@@ -28,9 +27,15 @@ export default function TextField({
   };
   const inputStyle = {
     color: colors.text,
-    fontSize: scaleSize(FONT_SIZE),
+    fontSize: fontSize * interfaceTextScale,
     minHeight: targetSize + SPACING.xs,
   };
+
+  useEffect(() => {
+    if (errorMessage) {
+      AccessibilityInfo.announceForAccessibility(errorMessage);
+    }
+  }, [errorMessage]);
 
   return (
     <View style={styles.field}>
@@ -45,7 +50,7 @@ export default function TextField({
           aria-label={label}
           disableFullscreenUI
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={maxFontScale}
+          allowFontScaling={false}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           style={[styles.input, inputStyle, style]}
@@ -65,7 +70,7 @@ export default function TextField({
         <Text
           testID={`${testID}.error`}
           role="alert"
-          aria-live="polite"
+
           variant="label"
           color="error">
           {errorMessage}

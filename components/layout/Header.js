@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {useInterfaceTextScale} from '../../hooks/useInterfaceTextScale';
+import {useAppTheme} from '../../hooks/useAppTheme';
 import {translate} from '../../logic/localization/localization';
 import {CONTENT_COLUMN, SPACING} from '../../styles/tokens';
 import IconButton from '../buttons/IconButton';
@@ -20,7 +20,7 @@ export default function Header({
   children,
 }) {
   const navigation = useNavigation();
-  const minWidth = MIN_TITLE_WIDTH * useInterfaceTextScale();
+  const minWidth = MIN_TITLE_WIDTH * useAppTheme().interfaceTextScale;
 
   return (
     <View style={[CONTENT_COLUMN, styles.header, isTab && styles.tabHeader]}>

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useContentWidth} from '../../hooks/useContentWidth';
 import {translate} from '../../logic/localization/localization';
@@ -7,6 +7,8 @@ import Touchable from '../buttons/Touchable';
 import Icon from '../Icon';
 import Text from '../text/Text';
 
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const TABS = {
   Home: {id: 'home', icon: 'home-outline', selectedIcon: 'home'},
   Search: {id: 'search', icon: 'magnify', selectedIcon: 'magnify'},
@@ -34,7 +36,7 @@ export default function TabBar({state, navigation, insets}) {
             <Touchable
               key={route.key}
               testID={`tabs.${id}`}
-              role="tab"
+              role={TAB_ROLE}
               label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name)}

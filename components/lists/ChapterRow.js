@@ -3,7 +3,6 @@ import {useSelector} from 'react-redux';
 import {selectFavoriteChapterNumbers} from '../../data/store/favoritesSlice';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useContentWidth} from '../../hooks/useContentWidth';
-import {useInterfaceTextScale} from '../../hooks/useInterfaceTextScale';
 import {formatHebrewNumeral} from '../../logic/hebrew/numerals';
 import {translate} from '../../logic/localization/localization';
 import {getChapter} from '../../logic/psalms/chapters';
@@ -13,6 +12,7 @@ import {RADIUS, SPACING, TYPOGRAPHY} from '../../styles/tokens';
 import Touchable from '../buttons/Touchable';
 import Icon from '../Icon';
 import Text from '../text/Text';
+import {getCardRowStyle} from './getCardRowStyle';
 
 const BADGE_SIZE = 46;
 const STAR_SIZE = 20;
@@ -39,12 +39,11 @@ export default function ChapterRow({
   onPress,
   testID,
 }) {
-  const {colors, scaleSize, uiScale} = useAppTheme();
+  const {colors, scaleSize, interfaceTextScale} = useAppTheme();
   const isFavorite = useSelector(state =>
     selectFavoriteChapterNumbers(state).includes(chapterNumber),
   );
-  const textScale = useInterfaceTextScale();
-  const badgeSize = BADGE_SIZE * textScale;
+  const badgeSize = BADGE_SIZE * interfaceTextScale;
   const starWidth = isFavorite ? scaleSize(STAR_SIZE) + SPACING.md : 0;
   const previewWidth =
     useContentWidth() -
@@ -53,7 +52,7 @@ export default function ChapterRow({
     starWidth -
     3 * SPACING.md -
     SPACING.xs;
-  const previewFontSize = TYPOGRAPHY.excerpt.fontSize * textScale;
+  const previewFontSize = TYPOGRAPHY.excerpt.fontSize * interfaceTextScale;
   const shortPreview = shortenToWidth(preview, previewWidth / previewFontSize);
   const labelParts = [
     formatChapterTitle(chapterNumber),
@@ -67,12 +66,7 @@ export default function ChapterRow({
       testID={testID}
       label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[
-        styles.row,
-        {backgroundColor: colors.surface, borderColor: colors.outline},
-        isFirst ? styles.first : styles.separated,
-        isLast && styles.last,
-      ]}>
+      style={[styles.row, getCardRowStyle({isFirst, isLast}, colors)]}>
       <View
         style={[
           styles.badge,
@@ -85,7 +79,7 @@ export default function ChapterRow({
         <Text
           variant="heading"
           color="primary"
-          scale={uiScale * 0.9}
+          scale={interfaceTextScale * 0.9}
           isCentered>
           {formatHebrewNumeral(chapterNumber)}
         </Text>
@@ -108,12 +102,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-  },
-  first: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
-  separated: {borderTopWidth: 1},
-  last: {
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
   },
   badge: {borderRadius: RADIUS.control, justifyContent: 'center'},
   texts: {flex: 1},

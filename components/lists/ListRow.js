@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  titles: {flexGrow: 1, flexShrink: 1},
+  titles: {flexGrow: 1, maxWidth: '100%'},
   value: {flexShrink: 1},
 });

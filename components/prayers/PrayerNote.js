@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme';
-import {useSetting} from '../../hooks/useSetting';
+import {useReadingTextScale} from '../../hooks/useReadingTextScale';
 import {SPACING} from '../../styles/tokens';
 import ReadingText from '../text/ReadingText';
 
@@ -11,14 +11,14 @@ const MAX_TEXT_SCALE = 1.5;
  * that a reader who needs large text can still read it.
  */
 export default function PrayerNote({style, ...textProps}) {
-  const {uiScale} = useAppTheme();
-  const [textScale] = useSetting('textScale');
+  const {interfaceTextScale} = useAppTheme();
+  const textScale = useReadingTextScale();
 
   return (
     <ReadingText
       variant="label"
       color="textMuted"
-      scale={Math.max(uiScale, Math.min(textScale, MAX_TEXT_SCALE))}
+      scale={Math.max(interfaceTextScale, Math.min(textScale, MAX_TEXT_SCALE))}
       style={[styles.note, style]}
       {...textProps}
     />

@@ -1,7 +1,7 @@
 import {Fragment} from 'react';
 import {Text as Span, StyleSheet} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme';
-import {useSetting} from '../../hooks/useSetting';
+import {useReadingTextScale} from '../../hooks/useReadingTextScale';
 import {formatTiming} from '../../logic/prayers/insertLabels';
 import {isMarked} from '../../logic/prayers/resolvePrayer';
 import {FONTS, SPACING, TYPOGRAPHY} from '../../styles/tokens';
@@ -20,7 +20,7 @@ function renderWithBoldFirstWord(text) {
 /** Tints words that depend on the date, and brackets those with a timing. */
 function MarkedWords({timing, children}) {
   const {colors} = useAppTheme();
-  const [textScale] = useSetting('textScale');
+  const textScale = useReadingTextScale();
   const labelStyle = [
     styles.timing,
     {color: colors.accent, fontSize: TYPOGRAPHY.body.fontSize * textScale},

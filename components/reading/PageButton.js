@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useContentWidth} from '../../hooks/useContentWidth';
-import {useInterfaceTextScale} from '../../hooks/useInterfaceTextScale';
+import {useAppTheme} from '../../hooks/useAppTheme';
 import {FONTS, RADIUS, SPACING} from '../../styles/tokens';
 import Touchable from '../buttons/Touchable';
 import Icon from '../Icon';
@@ -17,7 +17,8 @@ export default function PageButton({
   testID,
 }) {
   const hasTitleSpace =
-    useContentWidth() / useInterfaceTextScale() >= MIN_TITLED_TOOLBAR_WIDTH;
+    useContentWidth() / useAppTheme().interfaceTextScale >=
+    MIN_TITLED_TOOLBAR_WIDTH;
 
   return (
     <Touchable

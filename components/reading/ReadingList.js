@@ -17,6 +17,9 @@ const VIEWABILITY_CONFIG = {
   viewAreaCoveragePercentThreshold: 5,
 };
 
+// Blank space that lets the last lines scroll up, to be read, before the page ends.
+const AUTO_SCROLL_PADDING_RATIO = 0.75;
+
 // FlashList estimates unmeasured rows from others of their type, so a new text
 // size would move the rows above by thousands of points. With a type of its own,
 // a row keeps its estimate until it is measured.
@@ -30,6 +33,7 @@ export default function ReadingList({
   header,
   initialRowIndex,
   isPinchEnabled,
+  isAutoScrollOpen,
   isAutoScrolling,
   onAutoScrollEnd,
   onAutoScrollPause,
@@ -43,8 +47,10 @@ export default function ReadingList({
   const [align] = useSetting('align');
   const width = useContentWidth();
   const contentHeight = useSharedValue(0);
-  const viewportHeight = useSharedValue(0);
-  const [scrollGesture] = useState(() => Gesture.Native());
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [scrollGesture] = useState(() =>
+    Gesture.Native().shouldCancelWhenOutside(false),
+  );
 
   const anchor = useScrollAnchor(listRef, `${textScale} ${align} ${width}`);
   const {pinchGesture, zoomStyle, isZooming, resetTextSize} = usePinchZoom({
@@ -101,6 +107,10 @@ export default function ReadingList({
     swipeGesture.simultaneousWithExternalGesture(scrollGesture),
   );
 
+  const paddingBottom = isAutoScrollOpen
+    ? viewportHeight * AUTO_SCROLL_PADDING_RATIO
+    : SPACING.xl;
+
   function reportVisibleRows({viewableItems}) {
     if (viewableItems.length > 0) {
       const indexes = viewableItems.map(({index}) => index);
@@ -118,7 +128,7 @@ export default function ReadingList({
         collapsable={false}
         style={styles.viewport}
         onTouchStart={stopScrolling}
-        onLayout={event => viewportHeight.set(event.nativeEvent.layout.height)}>
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
         <Animated.View style={[styles.fill, swipeStyle]}>
           <Animated.View
             testID={`${testID}.zoomLayer`}
@@ -135,7 +145,7 @@ export default function ReadingList({
 
               ListHeaderComponent={header}
               ListHeaderComponentStyle={styles.column}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={{paddingBottom}}
               keyboardShouldPersistTaps="handled"
               scrollEventThrottle={16}
               scrollEnabled={!isZooming}
@@ -162,6 +172,5 @@ export default function ReadingList({
 const styles = StyleSheet.create({
   viewport: {flex: 1, overflow: 'hidden'},
   fill: {flex: 1},
-  content: {paddingBottom: SPACING.xl},
   column: {...CONTENT_COLUMN, paddingHorizontal: SPACING.lg},
 });

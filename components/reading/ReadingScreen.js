@@ -3,13 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {useIsKeyboardOpen} from '../../hooks/useIsKeyboardOpen';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {translate} from '../../logic/localization/localization';
-import {SPACING} from '../../styles/tokens';
 import IconButton from '../buttons/IconButton';
 import Header from '../layout/Header';
 import Screen from '../layout/Screen';
 import AutoScrollBar from './AutoScrollBar';
-import AutoScrollButton from './AutoScrollButton';
 import DisplaySheet from './DisplaySheet';
+import FullScreenControls from './FullScreenControls';
 import ReadingList from './ReadingList';
 import ReadingToolbar from './ReadingToolbar';
 import {useAutoScrollState} from './useAutoScrollState';
@@ -88,6 +87,7 @@ export default function ReadingScreen({
         header={listHeader}
         initialRowIndex={initialRowIndex}
         isPinchEnabled={isPinchEnabled}
+        isAutoScrollOpen={autoScroll.isOpen}
         isAutoScrolling={autoScroll.isRunning && !isDisplaySheetVisible}
         onAutoScrollEnd={paging?.next.onPress ?? autoScroll.close}
         onAutoScrollPause={autoScroll.pause}
@@ -101,16 +101,11 @@ export default function ReadingScreen({
           <AutoScrollBar testIDPrefix={testID} onClose={autoScroll.close} />
         )}
         {isFullScreen ? (
-          <View style={styles.fullScreenControls}>
-            <AutoScrollButton testIDPrefix={testID} autoScroll={autoScroll} />
-            <IconButton
-              testID={`${testID}.exitFullScreenButton`}
-              icon="fullscreen-exit"
-              color="textMuted"
-              label={translate('common.reading.exitFullScreen')}
-              onPress={() => setIsFullScreen(false)}
-            />
-          </View>
+          <FullScreenControls
+            testIDPrefix={testID}
+            autoScroll={autoScroll}
+            onExit={() => setIsFullScreen(false)}
+          />
         ) : (
           <ReadingToolbar
             testIDPrefix={testID}
@@ -132,9 +127,4 @@ export default function ReadingScreen({
 
 const styles = StyleSheet.create({
   hidden: {display: 'none'},
-  fullScreenControls: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.sm,
-  },
 });

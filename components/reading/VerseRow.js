@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useAppTheme} from '../../hooks/useAppTheme';
+import {useReadingTextScale} from '../../hooks/useReadingTextScale';
 import {useSetting} from '../../hooks/useSetting';
 import {formatHebrewNumeral} from '../../logic/hebrew/numerals';
 import {RADIUS, SPACING, TYPOGRAPHY} from '../../styles/tokens';
@@ -11,7 +12,7 @@ const MAX_NUMERAL_SCALE = 1.4;
 /** A verse from getVerses. Centered alignment sets it in its poetic lines. */
 export default function VerseRow({verse, isMarked = false, testID}) {
   const {colors} = useAppTheme();
-  const [textScale] = useSetting('textScale');
+  const textScale = useReadingTextScale();
   const [align] = useSetting('align');
   const isCentered = align === 'center';
   const numeralScale = Math.min(Math.max(textScale, 1), MAX_NUMERAL_SCALE);

@@ -1,8 +1,9 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useAppStateChange} from '../../hooks/useAppStateChange';
+import {useContentWidth} from '../../hooks/useContentWidth';
 
-/** Auto-scroll is off, running or paused. Leaving the page or the app pauses it. */
+/** Auto-scroll is off, running or paused. A rotation or leaving pauses it. */
 export function useAutoScrollState() {
   const [status, setStatus] = useState('off');
   const pause = useCallback(
@@ -10,6 +11,9 @@ export function useAutoScrollState() {
     [],
   );
 
+  const contentWidth = useContentWidth();
+
+  useEffect(pause, [contentWidth, pause]);
   useAppStateChange(pause);
   useFocusEffect(useCallback(() => pause, [pause]));
 

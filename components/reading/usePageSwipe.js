@@ -20,7 +20,7 @@ export function usePageSwipe({onPrevious, onNext}) {
     .withTestId('reading.swipe')
     .enabled(Boolean(onPrevious || onNext))
     .maxPointers(1)
-    .hitSlop({horizontal: -BACK_GESTURE_WIDTH})
+    .hitSlop({left: -BACK_GESTURE_WIDTH, right: -BACK_GESTURE_WIDTH})
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({translationX}) => {

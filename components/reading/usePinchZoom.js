@@ -74,8 +74,7 @@ export function usePinchZoom({viewportHeight, onBeforeCommit}) {
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateY:
-          (focalY.get() - viewportHeight.get() / 2) * (1 - zoom.get()),
+        translateY: (focalY.get() - viewportHeight / 2) * (1 - zoom.get()),
       },
       {scale: zoom.get()},
     ],

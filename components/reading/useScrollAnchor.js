@@ -43,10 +43,14 @@ function getAnchorOffset(list, anchor) {
 export function useScrollAnchor(listRef, layoutKey) {
   const anchorRef = useRef(null);
   const isHeldRef = useRef(false);
-  const releaseAnchor = () => {
-    isHeldRef.current = false;
-  };
   const scheduleRelease = useDebouncedCallback(releaseAnchor, HOLD_DURATION_MS);
+
+  function releaseAnchor() {
+    if (isHeldRef.current) {
+      isHeldRef.current = false;
+      captureAnchor(0);
+    }
+  }
 
   function correctDrift() {
     const list = listRef.current;

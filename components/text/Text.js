@@ -4,7 +4,8 @@ import {TYPOGRAPHY} from '../../styles/tokens';
 
 /**
  * `variant` names a TYPOGRAPHY entry and `color` a palette role. The size
- * follows the interface size unless `scale` is given.
+ * follows the interface size unless `scale` is given. Both already include the
+ * system font scale, because Android does not apply a limit to line height.
  */
 export default function Text({
   variant = 'body',
@@ -14,13 +15,13 @@ export default function Text({
   style,
   ...textProps
 }) {
-  const {colors, maxFontScale, uiScale} = useAppTheme();
+  const {colors, interfaceTextScale} = useAppTheme();
   const {fontFamily, fontSize, lineHeight} = TYPOGRAPHY[variant];
-  const sizeFactor = scale ?? uiScale;
+  const sizeFactor = scale ?? interfaceTextScale;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      allowFontScaling={false}
       style={[
         isCentered ? styles.centered : styles.startAligned,
         {

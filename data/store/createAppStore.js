@@ -34,6 +34,8 @@ const rootReducer = combineSlices(
 export function createAppStore(storage) {
   let loadedState = null;
   let writeSnapshot = null;
+  let persistor = null;
+  let pendingReset = null;
 
   const persistConfig = {
     key: 'root',
@@ -66,7 +68,7 @@ export function createAppStore(storage) {
   function startPersisting({status, state, sequenceNumber}) {
     loadedState = state;
     writeSnapshot = createSnapshotWriter(storage, sequenceNumber);
-    const persistor = persistStore(store, null, () => setStatus(status));
+    persistor = persistStore(store, null, () => setStatus(status));
     if (status === 'newerVersion') {
       persistor.pause();
     }
@@ -94,9 +96,20 @@ export function createAppStore(storage) {
       return saveState(state);
     }
     if (storageStatus === 'damaged') {
-      return archiveDamagedSnapshots(storage).then(loadState, loadState);
+      // A concurrent second run would archive the new snapshot over the damaged one.
+      pendingReset ??= archiveDamagedSnapshots(storage)
+        .then(loadState, loadState)
+        .finally(() => {
+          pendingReset = null;
+        });
+      return pendingReset;
     }
     return loadState();
+  }
+
+  /** Writes pending changes, including those made later in the current event. */
+  function flushStorage() {
+    return Promise.resolve().then(() => persistor?.flush());
   }
 
   const slowReadTimer = setTimeout(
@@ -105,5 +118,5 @@ export function createAppStore(storage) {
   );
   loadState().finally(() => clearTimeout(slowReadTimer));
 
-  return {store, recoverStorage};
+  return {store, recoverStorage, flushStorage};
 }

@@ -15,13 +15,11 @@ import {
 // Enough for a month of both plans, plus the days that can be marked ahead.
 export const MAX_PORTION_RECORD_COUNT = 100;
 
-const portionKeyEntries = {plan: v.picklist(PLANS), dayNumber: integerSchema};
 const positionSchema = v.object({
   chapterNumber: chapterNumberSchema,
   verseNumber: v.pipe(integerSchema, v.minValue(1)),
 });
 const sourceSchema = v.union([
-  v.object(portionKeyEntries),
   v.object({
     chapterNumbers: v.pipe(v.array(chapterNumberSchema), v.nonEmpty()),
     title: v.string(),
@@ -32,7 +30,8 @@ const sourceSchema = v.union([
 export const progressSchema = createObjectSchema({
   portionRecords: createListSchema(
     v.object({
-      ...portionKeyEntries,
+      plan: v.picklist(PLANS),
+      dayNumber: integerSchema,
       readChapterNumbers: createListSchema(chapterNumberSchema),
       position: v.fallback(v.nullable(positionSchema), null),
     }),
@@ -62,8 +61,11 @@ export const progressSlice = createSlice({
       const others = record.readChapterNumbers.filter(
         chapterNumber => !chapterNumbers.includes(chapterNumber),
       );
+      const isPositionPassed =
+        isRead && chapterNumbers.includes(record.position?.chapterNumber);
       updatePortionRecord(progress, portionKey, {
         readChapterNumbers: isRead ? [...others, ...chapterNumbers] : others,
+        position: isPositionPassed ? null : record.position,
       });
     },
     setPortionPosition(progress, {payload: {portionKey, position}}) {
@@ -74,9 +76,6 @@ export const progressSlice = createSlice({
     },
     dismissCatchUp(progress, {payload: dayNumber}) {
       progress.dismissedCatchUpDayNumber = dayNumber;
-      if (progress.otherReading?.source.dayNumber === dayNumber) {
-        progress.otherReading = null;
-      }
     },
   },
 });

@@ -38,6 +38,16 @@ captureScene('home-verse-completed', {
   ...regularReader,
   settings: {homeCard: 'verse'},
 });
+captureScene('home-interrupted', {
+  progress: {
+    portionRecords: [
+      {
+        ...createRecord(TODAY - 1, 18, 1),
+        position: {chapterNumber: 19, verseNumber: 8},
+      },
+    ],
+  },
+});
 captureAfterTaps('home-theme-sheet', {}, 'home.themeButton');
 
 captureAfterTaps('index-monthly', regularReader, 'home.psalmsButton');
@@ -77,6 +87,12 @@ captureAfterTaps(
   'reader.autoScrollButton',
 );
 captureAfterTaps('reader-menorah', {favorites}, 'home.favorite.67');
+captureAfterTaps(
+  'reader-menorah-zoomed',
+  {favorites},
+  'home.favorite.67',
+  'reader.menorahZoom.increaseButton',
+);
 captureAfterTaps(
   'reader-completed',
   {now: '2027-02-02T10:00:00+02:00'},

@@ -1,6 +1,5 @@
+import {DAYS_PER_WEEK} from '../calendar/civilDate';
 import {getPortionProgress} from './portionProgress';
-
-const DAYS_PER_WEEK = 7;
 
 /**
  * Returns the key of the most recent portion that a regular reader missed, or

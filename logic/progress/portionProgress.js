@@ -27,18 +27,16 @@ export function getPortionRecord(portionRecords, {plan, dayNumber}) {
   );
 }
 
-function getResumePosition(record, unreadChapterNumbers) {
-  if (unreadChapterNumbers.length === 0) {
-    return null;
-  }
-  if (record.position) {
-    return record.position;
-  }
-  const isStarted = record.readChapterNumbers.length > 0;
-  return isStarted ? {chapterNumber: unreadChapterNumbers[0]} : null;
+function getResumePosition(record, [firstUnreadChapterNumber]) {
+  const isPartlyRead =
+    record.readChapterNumbers.length > 0 && firstUnreadChapterNumber;
+  return (
+    record.position ??
+    (isPartlyRead ? {chapterNumber: firstUnreadChapterNumber} : null)
+  );
 }
 
-/** `resumePosition` is null for a portion that is untouched or complete. */
+/** `resumePosition` is null if the portion should open at its start. */
 export function getPortionProgress(portionRecords, portionKey) {
   const record = getPortionRecord(portionRecords, portionKey);
   const chapterNumbers = getPortionChapterNumbers(getPortion(portionKey));

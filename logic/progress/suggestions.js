@@ -1,26 +1,25 @@
+import {DAYS_PER_WEEK} from '../calendar/civilDate';
 import {findMissedPortion} from './catchUp';
 import {getPortionProgress, isSamePortion} from './portionProgress';
 
-function isResumable(source, portionRecords, todaysPortionKey) {
-  if (!source.plan) {
-    return true;
-  }
-  return (
-    !isSamePortion(source, todaysPortionKey) &&
-    !getPortionProgress(portionRecords, source).isComplete
-  );
-}
-
-/** Returns what Home offers besides today's portion; no reading appears twice. */
+/**
+ * Returns the portions that Home offers besides today's: a missed one, and the
+ * record of one that was left part-way in the past week. Either can be null.
+ */
 export function getSuggestions(progress, todaysPortionKey) {
-  const {otherReading, portionRecords} = progress;
+  const {portionRecords, dismissedCatchUpDayNumber} = progress;
   const missedPortionKey = findMissedPortion(progress, todaysPortionKey);
-  const isOtherReadingOffered =
-    otherReading !== null &&
-    isResumable(otherReading.source, portionRecords, todaysPortionKey) &&
-    !(missedPortionKey && isSamePortion(otherReading.source, missedPortionKey));
-  return {
-    otherReading: isOtherReadingOffered ? otherReading : null,
-    missedPortionKey,
-  };
+  const offeredKeys = [todaysPortionKey, missedPortionKey].filter(Boolean);
+  const lowerBound = Math.max(
+    todaysPortionKey.dayNumber - DAYS_PER_WEEK,
+    dismissedCatchUpDayNumber,
+  );
+  const interruptedRecord = portionRecords.findLast(
+    record =>
+      record.position !== null &&
+      record.dayNumber > lowerBound &&
+      !offeredKeys.some(portionKey => isSamePortion(record, portionKey)) &&
+      !getPortionProgress([record], record).isComplete,
+  );
+  return {missedPortionKey, interruptedRecord: interruptedRecord ?? null};
 }

@@ -5,7 +5,7 @@ import {formatMonthDay} from './psalmLabels';
 import {CHAPTER_COUNT, getPortionChapterNumbers} from './readingPlans';
 
 /** Returns the day of a portion as its plan names it: יום שני, יום ד׳ לחודש. */
-export function formatPortionDay({plan, dayNumber}) {
+function formatPortionDay({plan, dayNumber}) {
   const {weekday, hebrewDay} = getHebrewDate(dayNumber);
   return plan === 'weekly' ? formatWeekday(weekday) : formatMonthDay(hebrewDay);
 }

@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {getCardRowStyle} from '../../components/lists/getCardRowStyle';
 import RadioRow from '../../components/lists/RadioRow';
 import SectionTitle from '../../components/text/SectionTitle';
 import {useAppTheme} from '../../hooks/useAppTheme';
@@ -12,7 +13,7 @@ import {
   formatCountryName,
 } from '../../logic/calendar/cityLabels';
 import {translate} from '../../logic/localization/localization';
-import {RADIUS, SPACING} from '../../styles/tokens';
+import {SPACING} from '../../styles/tokens';
 
 /** `rows` come from getCityRows. The chosen row shows today's sunset. */
 export default function CityList({rows, ...listProps}) {
@@ -44,11 +45,13 @@ export default function CityList({rows, ...listProps}) {
         caption={isSelected && caption}
         isSelected={isSelected}
         isDisabled={!isSavingEnabled}
-        style={[
-          {backgroundColor: colors.surface, borderColor: colors.outline},
-          rows[index - 1]?.type === 'city' ? styles.separated : styles.first,
-          rows[index + 1]?.type !== 'city' && styles.last,
-        ]}
+        style={getCardRowStyle(
+          {
+            isFirst: rows[index - 1]?.type !== 'city',
+            isLast: rows[index + 1]?.type !== 'city',
+          },
+          colors,
+        )}
         onPress={() => selectCity(city)}
       />
     );
@@ -71,10 +74,4 @@ export default function CityList({rows, ...listProps}) {
 const styles = StyleSheet.create({
   content: {paddingBottom: SPACING.lg, paddingHorizontal: SPACING.lg},
   sectionTitle: {paddingVertical: SPACING.md},
-  first: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
-  separated: {borderTopWidth: 1},
-  last: {
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
 });

@@ -70,12 +70,7 @@ export default function DailyPortionCard() {
         variant={progress.isComplete ? 'tonal' : 'filled'}
         icon="book-open-page-variant-outline"
         label={getButtonLabel(progress)}
-        onPress={() =>
-          navigation.navigate('Reader', {
-            ...portionKey,
-            ...progress.resumePosition,
-          })
-        }
+        onPress={() => navigation.navigate('Reader', portionKey)}
       />
     </Card>
   );

@@ -12,7 +12,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 export default function ProgressRing({
   progress: {readCount, chapterCount, isComplete},
 }) {
-  const {colors, scaleSize} = useAppTheme();
+  const {colors, scaleSize, uiScale} = useAppTheme();
   const size = scaleSize(RING_SIZE);
 
   return (
@@ -49,7 +49,7 @@ export default function ProgressRing({
         {isComplete ? (
           <Icon name="check" color="primary" size={30} />
         ) : (
-          <Text variant="label" isCentered allowFontScaling={false}>
+          <Text variant="label" isCentered scale={uiScale}>
             {`${readCount}/${chapterCount}`}
           </Text>
         )}

@@ -1,53 +1,73 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch, useSelector} from 'react-redux';
 import RowGroup from '../../components/lists/RowGroup';
-import {dismissCatchUp, setOtherReading} from '../../data/store/progressSlice';
+import {
+  dismissCatchUp,
+  setOtherReading,
+  setPortionPosition,
+} from '../../data/store/progressSlice';
 import {useTodaysPortionKey} from '../../hooks/useTodaysPortionKey';
 import {formatWeekday} from '../../logic/calendar/dateLabels';
-import {getHebrewDate} from '../../logic/calendar/hebrewDate';
+import {getWeekday} from '../../logic/calendar/civilDate';
 import {translate} from '../../logic/localization/localization';
-import {
-  getPortion,
-  getPortionProgress,
-} from '../../logic/progress/portionProgress';
+import {getPortion} from '../../logic/progress/portionProgress';
 import {getSuggestions} from '../../logic/progress/suggestions';
 import {
   formatPortionTitle,
   formatPosition,
 } from '../../logic/psalms/psalmLabels';
-import {createReading} from '../../logic/psalms/readings';
 import DismissibleRow from './DismissibleRow';
 
-/** The unfinished reading outside today's portion, and the catch-up offer. */
+function formatPortionOffer(translationKey, {dayNumber}) {
+  return translate(translationKey, {
+    weekday: formatWeekday(getWeekday(dayNumber)),
+  });
+}
+
+/** The unfinished readings outside today's portion, and the catch-up offer. */
 export default function SuggestedReadings() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const progress = useSelector(state => state.progress);
-  const {otherReading, missedPortionKey} = getSuggestions(
+  const {otherReading} = progress;
+  const {interruptedRecord, missedPortionKey} = getSuggestions(
     progress,
     useTodaysPortionKey(),
   );
-  if (!otherReading && !missedPortionKey) {
+  if (!otherReading && !interruptedRecord && !missedPortionKey) {
     return null;
   }
 
-  function openMissedPortion() {
-    const {resumePosition} = getPortionProgress(
-      progress.portionRecords,
-      missedPortionKey,
-    );
-    navigation.navigate('Reader', {...missedPortionKey, ...resumePosition});
+  function openPortion({plan, dayNumber}) {
+    navigation.navigate('Reader', {plan, dayNumber});
   }
 
   return (
     <RowGroup>
+      {interruptedRecord && (
+        <DismissibleRow
+          testID="home.interruptedRow"
+          icon="book-clock-outline"
+          title={formatPortionOffer('home.continuePortion', interruptedRecord)}
+          caption={formatPosition(interruptedRecord.position)}
+          onPress={() => openPortion(interruptedRecord)}
+          onDismiss={() =>
+            dispatch(
+              setPortionPosition({
+                portionKey: interruptedRecord,
+                position: null,
+              }),
+            )
+          }
+        />
+      )}
       {otherReading && (
         <DismissibleRow
           testID="home.continueRow"
           icon="bookmark-outline"
           title={translate('home.continueReading')}
           caption={[
-            createReading(otherReading.source).title,
+            otherReading.source.title,
             formatPosition(otherReading.position),
           ]
             .filter(Boolean)
@@ -65,13 +85,9 @@ export default function SuggestedReadings() {
         <DismissibleRow
           testID="home.catchUpRow"
           icon="history"
-          title={translate('home.catchUp', {
-            weekday: formatWeekday(
-              getHebrewDate(missedPortionKey.dayNumber).weekday,
-            ),
-          })}
+          title={formatPortionOffer('home.catchUp', missedPortionKey)}
           caption={formatPortionTitle(getPortion(missedPortionKey))}
-          onPress={openMissedPortion}
+          onPress={() => openPortion(missedPortionKey)}
           onDismiss={() => dispatch(dismissCatchUp(missedPortionKey.dayNumber))}
         />
       )}

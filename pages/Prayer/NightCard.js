@@ -19,7 +19,7 @@ const ILLUSTRATION_WIDTH_RATIO = 0.36;
 
 /** Names and pictures the Omer or Chanukah night that the page shows. */
 export default function NightCard({season, nightNumber, calendarDay}) {
-  const {colors, uiScale} = useAppTheme();
+  const {colors, interfaceTextScale} = useAppTheme();
   const size = Math.min(
     useContentWidth() * ILLUSTRATION_WIDTH_RATIO,
     MAX_ILLUSTRATION_SIZE,
@@ -45,7 +45,7 @@ export default function NightCard({season, nightNumber, calendarDay}) {
           testID="prayer.night"
           variant="display"
           color="onHero"
-          scale={uiScale * (isOmer ? 1.9 : 1.1)}>
+          scale={interfaceTextScale * (isOmer ? 1.9 : 1.1)}>
           {isOmer ? nightNumber : formatCandleName(nightNumber)}
         </Text>
         {isTonight && (
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: SPACING.lg,
   },
-  texts: {flexGrow: 1, flexShrink: 1},
+  texts: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -37,38 +37,42 @@ export default function PrayerListEditorPage() {
         title={translate('settings.editPrayerList')}
         subtitle={translate('prayers.editor.hint')}
       />
-      <ReorderableList
-        ref={listRef}
-        testID="prayerListEditor.list"
-        data={items}
-        keyExtractor={item => item.id}
-        initialNumToRender={items.length}
-        renderItem={({item, index}) => (
-          <EditorRow
-            item={item}
-            index={index}
-            itemCount={items.length}
-            onMove={moveItem}
-            onOpenMoveSheet={editor.openMoveSheet}
-          />
-        )}
-        ListHeaderComponent={
-          <View style={styles.listHeader}>
-            <SectionTitle>{translate('prayers.editor.seasonal')}</SectionTitle>
-            <SettingSegments
-              testIDPrefix="prayerListEditor"
-              settingName="seasonalMode"
+      <View style={[CONTENT_COLUMN, styles.column]}>
+        <ReorderableList
+          ref={listRef}
+          testID="prayerListEditor.list"
+          data={items}
+          keyExtractor={item => item.id}
+          initialNumToRender={items.length}
+          renderItem={({item, index}) => (
+            <EditorRow
+              item={item}
+              index={index}
+              itemCount={items.length}
+              onMove={moveItem}
+              onOpenMoveSheet={editor.openMoveSheet}
             />
-            <SectionTitle>{translate('prayers.editor.myList')}</SectionTitle>
-          </View>
-        }
-        contentContainerStyle={styles.content}
-        panGesture={panGesture}
-        cellAnimations={CELL_ANIMATIONS}
-        shouldUpdateActiveItem
-        onReorder={({from, to}) => moveItem(items[from], from, to)}
-        onViewableItemsChanged={editor.trackVisibleItems}
-      />
+          )}
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              <SectionTitle>
+                {translate('prayers.editor.seasonal')}
+              </SectionTitle>
+              <SettingSegments
+                testIDPrefix="prayerListEditor"
+                settingName="seasonalMode"
+              />
+              <SectionTitle>{translate('prayers.editor.myList')}</SectionTitle>
+            </View>
+          }
+          contentContainerStyle={styles.content}
+          panGesture={panGesture}
+          cellAnimations={CELL_ANIMATIONS}
+          shouldUpdateActiveItem
+          onReorder={({from, to}) => moveItem(items[from], from, to)}
+          onViewableItemsChanged={editor.trackVisibleItems}
+        />
+      </View>
       <PrayerListFooter
         testIDPrefix="prayerListEditor"
         action={{
@@ -97,7 +101,8 @@ export default function PrayerListEditorPage() {
 }
 
 const styles = StyleSheet.create({
-  content: {...CONTENT_COLUMN, paddingBottom: SPACING.sm},
+  column: {flex: 1},
+  content: {paddingBottom: SPACING.sm},
   listHeader: {
     gap: SPACING.sm,
     paddingBottom: SPACING.xs,

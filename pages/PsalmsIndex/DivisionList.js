@@ -52,7 +52,7 @@ export default function DivisionList({division}) {
       return;
     }
     const topGroupIndex = viewableItems[0].item.groupIndex;
-    // The last groups cannot scroll to the top, so a jump to one of them stands.
+    // The last groups cannot scroll to the top, so a selected one is kept.
     const isAtEnd = viewableItems.at(-1).index === rows.length - 1;
     setActiveGroupIndex(current =>
       isAtEnd ? Math.max(current, topGroupIndex) : topGroupIndex,

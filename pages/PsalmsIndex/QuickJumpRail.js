@@ -14,7 +14,7 @@ const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS).map(name => ({
 
 /** One control, tapped or dragged, with a stop for each of `groups`. */
 export default function QuickJumpRail({groups, activeIndex, onSelect}) {
-  const {colors, scaleSize, targetSize} = useAppTheme();
+  const {colors, scaleSize, targetSize, uiScale} = useAppTheme();
   const [height, setHeight] = useState(0);
   const thumbSize = scaleSize(THUMB_SIZE);
   const stopSpacing = Math.max(1, (height - thumbSize) / (groups.length - 1));
@@ -30,7 +30,6 @@ export default function QuickJumpRail({groups, activeIndex, onSelect}) {
 
   const getStopIndex = ({y}) => Math.round((y - thumbSize / 2) / stopSpacing);
   const dragGesture = Gesture.Pan()
-    .withTestId('psalmsIndex.railDrag')
     .runOnJS(true)
     .activeOffsetY([-2, 2])
     .onUpdate(event => {
@@ -77,7 +76,7 @@ export default function QuickJumpRail({groups, activeIndex, onSelect}) {
                   variant="caption"
                   color={index === activeIndex ? 'onPrimary' : 'textMuted'}
                   isCentered
-                  allowFontScaling={false}>
+                  scale={uiScale}>
                   {railLabel}
                 </Text>
               </View>

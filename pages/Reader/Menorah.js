@@ -35,11 +35,18 @@ export default function Menorah() {
           role="img"
           aria-label={verses.map(verse => verse.text).join(' ')}
           collapsable={false}
-          style={[styles.viewport, {height}]}>
+          style={[styles.centered, styles.viewport, {height}]}>
           <Animated.View
             aria-hidden
-            style={[{height: height * zoom, width: width * zoom}, zoomStyle]}>
-            <MenorahShape unitSize={unitSize} />
+            style={[
+              styles.centered,
+              {height: height * zoom, width: width * zoom},
+              zoomStyle,
+            ]}>
+            {/* Android allocates a bitmap of an SVG's layout size. */}
+            <View style={{transform: [{scale: zoom}]}}>
+              <MenorahShape unitSize={width / MENORAH.width} />
+            </View>
             <MenorahWords verses={verses} unitSize={unitSize} />
           </Animated.View>
         </View>
@@ -57,9 +64,6 @@ export default function Menorah() {
 
 const styles = StyleSheet.create({
   container: {gap: SPACING.sm, paddingTop: SPACING.xs},
-  viewport: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
+  centered: {alignItems: 'center', justifyContent: 'center'},
+  viewport: {overflow: 'hidden'},
 });

@@ -24,7 +24,7 @@ export default function MenorahWords({verses, unitSize}) {
       variant="scripture"
       scale={scale}
       isCentered
-      allowFontScaling={false}
+
       style={[
         styles.word,
         {

@@ -3,7 +3,6 @@ import SegmentedControl from '../../components/inputs/SegmentedControl';
 import ReadingScreen from '../../components/reading/ReadingScreen';
 import VerseRow from '../../components/reading/VerseRow';
 import {translate} from '../../logic/localization/localization';
-import {MENORAH_CHAPTER_NUMBER} from '../../logic/psalms/menorahLayout';
 import {CONTENT_COLUMN, SPACING} from '../../styles/tokens';
 import ChapterTitle from './ChapterTitle';
 import Completion from './Completion';
@@ -60,7 +59,7 @@ function Reader({params}) {
         headerActions={
           chapterNumber && <FavoriteButton chapterNumber={chapterNumber} />
         }
-        pinnedHeader={chapterNumber === MENORAH_CHAPTER_NUMBER && layoutSwitch}
+        pinnedHeader={reader.hasMenorah && layoutSwitch}
         listKey={`${reader.pageIndex} ${isMenorah}`}
         rows={reader.rows}
         renderRow={renderRow}

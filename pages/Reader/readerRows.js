@@ -1,45 +1,45 @@
 import {getVerses} from '../../logic/psalms/verses';
 
-function createVerseRows(reading, chapterNumber, markedVerseNumber) {
-  const {firstVerse = 1, lastVerse} = reading;
-  return getVerses(chapterNumber)
+function createRow(type) {
+  return {key: type, type};
+}
+
+function createVerseRows({reading, isLookup}, page) {
+  const {chapterNumbers, firstVerse = 1, lastVerse} = reading;
+  return getVerses(chapterNumbers[page.index])
     .slice(firstVerse - 1, lastVerse)
     .map(verse => ({
       key: `verse.${verse.verseNumber}`,
       type: 'verse',
       verse,
-      isMarked: verse.verseNumber === markedVerseNumber,
+      isMarked: isLookup && verse.verseNumber === page.verseNumber,
     }));
 }
 
-function createRow(type, fields) {
-  return {key: type, type, ...fields};
-}
-
-/** Returns the rows of one chapter of `reading`. */
-export function createChapterRows({
-  reading,
-  chapterNumber,
-  markedVerseNumber,
-  isMenorah,
-  hasOpeningPrayer,
-  hasClosingPrayer,
-}) {
+/** Returns the rows of `page`: a chapter, or the completed state after the last. */
+export function createPageRows(session, page, {isMenorah, hasPrayers}) {
+  const {chapterNumbers, isWholeBook} = session.reading;
+  const chapterNumber = chapterNumbers[page.index];
+  if (!chapterNumber) {
+    return [createRow('completion')];
+  }
+  const firstChapterNumber = isWholeBook
+    ? session.openedPosition.chapterNumber
+    : chapterNumbers[0];
   const textRows = isMenorah
     ? [createRow('menorah')]
-    : [
-        createRow('title'),
-        ...createVerseRows(reading, chapterNumber, markedVerseNumber),
-      ];
+    : [createRow('title'), ...createVerseRows(session, page)];
   return [
-    hasOpeningPrayer && createRow('openingPrayer'),
+    hasPrayers &&
+      chapterNumber === firstChapterNumber &&
+      createRow('openingPrayer'),
     ...textRows,
-    hasClosingPrayer && createRow('closingPrayer'),
+    hasPrayers &&
+      chapterNumber === chapterNumbers.at(-1) &&
+      createRow('closingPrayer'),
     createRow('nextButton'),
   ].filter(Boolean);
 }
-
-export const COMPLETION_ROWS = [createRow('completion')];
 
 /** Returns undefined for the first verse, so that the title stays in view. */
 export function findInitialRowIndex(rows, verseNumber) {
@@ -47,16 +47,17 @@ export function findInitialRowIndex(rows, verseNumber) {
   return rows[index - 1]?.type === 'verse' ? index : undefined;
 }
 
-/** Returns the verse at the top of the viewport and whether the last is in it. */
-export function describeVisibleRows(rows, {firstIndex, lastIndex}) {
-  const lastTextIndex = rows.findLastIndex(
-    row => row.type === 'verse' || row.type === 'menorah',
-  );
-  const topRow = rows
-    .slice(Math.min(firstIndex, lastTextIndex))
-    .find(row => row.type === 'verse');
+/** Returns the verses nearest to the visible rows. The menorah shows them all. */
+export function getVisibleVerseRange(rows, {firstIndex, lastIndex}) {
+  const minIndex = rows.findIndex(row => row.verse);
+  const maxIndex = rows.findLastIndex(row => row.verse);
+  if (minIndex === -1) {
+    return {firstVerse: 1, lastVerse: Infinity};
+  }
+  const getVerseNumber = index =>
+    rows[Math.min(maxIndex, Math.max(minIndex, index))].verse.verseNumber;
   return {
-    verseNumber: topRow?.verse.verseNumber ?? 1,
-    isEndVisible: lastIndex >= lastTextIndex,
+    firstVerse: getVerseNumber(firstIndex),
+    lastVerse: getVerseNumber(lastIndex),
   };
 }

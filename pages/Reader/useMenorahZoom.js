@@ -32,7 +32,6 @@ export function useMenorahZoom(width, height) {
   }
 
   const pinchGesture = Gesture.Pinch()
-    .withTestId('menorah.pinch')
     .onUpdate(({scale}) => {
       liveZoom.set(clamp(zoom * scale, MENORAH_ZOOM.min, MENORAH_ZOOM.max));
       moveBy(0, 0, liveZoom.get());

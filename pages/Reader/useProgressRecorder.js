@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import {useThrottledCallback} from 'use-debounce';
 import {
@@ -7,33 +7,26 @@ import {
   setPortionPosition,
 } from '../../data/store/progressSlice';
 import {useAppStateChange} from '../../hooks/useAppStateChange';
-import {useTodaysPortionKey} from '../../hooks/useTodaysPortionKey';
-import {getPortion, isSamePortion} from '../../logic/progress/portionProgress';
+import {getPositionSlot} from '../../logic/progress/readingSession';
+import {getPortionChapterNumbers} from '../../logic/psalms/readingPlans';
 
 const POSITION_SAVE_INTERVAL_MS = 1500;
 
-/** Stores the position in `reading`, unless `isLookup`, and the chapters read. */
-export function useProgressRecorder(reading, isLookup) {
+/** Stores the position and the chapters read of a startReadingSession result. */
+export function useProgressRecorder(session) {
   const dispatch = useDispatch();
-  const todaysPortionKey = useTodaysPortionKey();
-  // Fixed on opening, so that a day turnover does not move the credit.
-  const [creditedPortionKey] = useState(reading.portionKey ?? todaysPortionKey);
+  const {reading, portionKey, portion} = session;
 
-  function storePosition(position) {
-    const {portionKey, source} = reading;
-    if (isLookup) {
-      return;
-    }
-    if (portionKey) {
+  function storeInSlot(slot, position) {
+    if (slot === 'portion') {
       dispatch(setPortionPosition({portionKey, position}));
-    }
-    if (!isSamePortion(source, todaysPortionKey)) {
-      dispatch(setOtherReading(position && {source, position}));
+    } else if (slot === 'other') {
+      dispatch(setOtherReading(position && {source: reading.source, position}));
     }
   }
 
   const savePosition = useThrottledCallback(
-    storePosition,
+    position => storeInSlot(getPositionSlot(session, position), position),
     POSITION_SAVE_INTERVAL_MS,
     {leading: false},
   );
@@ -41,20 +34,19 @@ export function useProgressRecorder(reading, isLookup) {
   useEffect(() => () => savePosition.flush(), [savePosition]);
 
   function clearPosition() {
+    const finalPosition = {
+      chapterNumber: reading.chapterNumbers.at(-1),
+      verseNumber: reading.lastVerse,
+    };
     savePosition.cancel();
-    storePosition(null);
+    storeInSlot(getPositionSlot(session, finalPosition), null);
   }
 
   function markChapterRead(chapterNumber) {
-    const {firstChapter, lastChapter} = getPortion(creditedPortionKey);
-    if (
-      !isLookup &&
-      chapterNumber >= firstChapter &&
-      chapterNumber <= lastChapter
-    ) {
+    if (getPortionChapterNumbers(portion).includes(chapterNumber)) {
       dispatch(
         setChaptersRead({
-          portionKey: creditedPortionKey,
+          portionKey,
           chapterNumbers: [chapterNumber],
           isRead: true,
         }),

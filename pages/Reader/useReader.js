@@ -1,73 +1,59 @@
 import {useMemo, useRef, useState} from 'react';
+import {useStore} from 'react-redux';
 import {useSetting} from '../../hooks/useSetting';
-import {MENORAH_CHAPTER_NUMBER} from '../../logic/psalms/menorahLayout';
-import {createReading} from '../../logic/psalms/readings';
+import {useTodaysPortionKey} from '../../hooks/useTodaysPortionKey';
 import {
-  COMPLETION_ROWS,
-  createChapterRows,
-  describeVisibleRows,
+  getFinalVerseNumber,
+  startReadingSession,
+} from '../../logic/progress/readingSession';
+import {MENORAH_CHAPTER_NUMBER} from '../../logic/psalms/menorahLayout';
+import {
+  createPageRows,
   findInitialRowIndex,
+  getVisibleVerseRange,
 } from './readerRows';
 import {useProgressRecorder} from './useProgressRecorder';
 
 /**
- * The state of the Reader. `params` holds a reading's source, and optionally
- * the `chapterNumber` and `verseNumber` to open at and `isLookup`. The page
+ * The state of the Reader; startReadingSession describes `params`. The page
  * after the last chapter is the completed state, and has no `chapterNumber`.
  */
 export function useReader(params) {
-  const [reading] = useState(() => createReading(params));
-  const {chapterNumbers} = reading;
-  const openedPageIndex = Math.max(
-    0,
-    chapterNumbers.indexOf(params.chapterNumber),
+  const store = useStore();
+  const todaysPortionKey = useTodaysPortionKey();
+  const [session] = useState(() =>
+    startReadingSession(params, store.getState().progress, todaysPortionKey),
   );
+  const {reading, openedPosition} = session;
   const [page, setPage] = useState({
-    index: openedPageIndex,
-    verseNumber: params.verseNumber,
+    index: Math.max(
+      0,
+      reading.chapterNumbers.indexOf(openedPosition.chapterNumber),
+    ),
+    verseNumber: openedPosition.verseNumber,
   });
-  const markedVerseNumber = params.isLookup ? page.verseNumber : undefined;
+  const chapterNumber = reading.chapterNumbers[page.index];
+  const hasMenorah = chapterNumber === MENORAH_CHAPTER_NUMBER;
   const [layout, setLayout] = useState(
-    markedVerseNumber ? 'verses' : 'menorah',
+    hasMenorah && page.verseNumber > 1 ? 'verses' : 'menorah',
   );
-  const [showOpenClose] = useSetting('showOpenClose');
-  const recorder = useProgressRecorder(reading, params.isLookup);
+  const [hasPrayers] = useSetting('showOpenClose');
+  const recorder = useProgressRecorder(session);
   const hasReachedEndRef = useRef(false);
+  // A chapter that is opened and left at once replaces no stored position.
+  const hasMovedRef = useRef(false);
 
-  const chapterNumber = chapterNumbers[page.index];
-  const isMenorah =
-    chapterNumber === MENORAH_CHAPTER_NUMBER && layout === 'menorah';
-  const firstPageIndex = reading.isWholeBook ? openedPageIndex : 0;
-  const hasOpeningPrayer = showOpenClose && page.index === firstPageIndex;
-  const hasClosingPrayer =
-    showOpenClose && page.index === chapterNumbers.length - 1;
-
+  const isMenorah = hasMenorah && layout === 'menorah';
   const rows = useMemo(
-    () =>
-      chapterNumber
-        ? createChapterRows({
-            reading,
-            chapterNumber,
-            markedVerseNumber,
-            isMenorah,
-            hasOpeningPrayer,
-            hasClosingPrayer,
-          })
-        : COMPLETION_ROWS,
-    [
-      reading,
-      chapterNumber,
-      markedVerseNumber,
-      isMenorah,
-      hasOpeningPrayer,
-      hasClosingPrayer,
-    ],
+    () => createPageRows(session, page, {isMenorah, hasPrayers}),
+    [session, page, isMenorah, hasPrayers],
   );
 
   function openPage(index) {
     hasReachedEndRef.current = false;
+    hasMovedRef.current = true;
     setPage({index});
-    if (index === chapterNumbers.length) {
+    if (index === reading.chapterNumbers.length) {
       recorder.clearPosition();
     }
   }
@@ -79,14 +65,15 @@ export function useReader(params) {
     openPage(page.index + 1);
   }
 
-  function trackVisibleRows(visibleRange) {
-    if (chapterNumber) {
-      const {verseNumber, isEndVisible} = describeVisibleRows(
-        rows,
-        visibleRange,
-      );
-      hasReachedEndRef.current ||= isEndVisible;
-      recorder.savePosition({chapterNumber, verseNumber});
+  function trackVisibleRows(visibleRows) {
+    const {firstVerse, lastVerse} = getVisibleVerseRange(rows, visibleRows);
+    const openedVerse = page.verseNumber ?? reading.firstVerse ?? 1;
+    const finalVerse = getFinalVerseNumber(session, chapterNumber);
+    hasReachedEndRef.current ||=
+      openedVerse <= finalVerse && lastVerse >= finalVerse;
+    hasMovedRef.current ||= firstVerse > openedVerse;
+    if (hasMovedRef.current) {
+      recorder.savePosition({chapterNumber, verseNumber: firstVerse});
     }
   }
 
@@ -96,12 +83,13 @@ export function useReader(params) {
     chapterNumber,
     rows,
     initialRowIndex: findInitialRowIndex(rows, page.verseNumber),
+    hasMenorah,
     isMenorah,
     layout,
     setLayout,
     openPreviousPage:
       page.index > 0 ? () => openPage(page.index - 1) : undefined,
     openNextPage: chapterNumber ? openNextPage : undefined,
-    trackVisibleRows,
+    trackVisibleRows: chapterNumber ? trackVisibleRows : undefined,
   };
 }

@@ -16,7 +16,7 @@ const TIME_FONT_SIZE = 30;
 const TIME_LENGTH = 'HH:MM'.length;
 
 export default function TimeCard({isDisabled}) {
-  const {dark, scaleSize} = useAppTheme();
+  const {dark} = useAppTheme();
   const {device, TimePicker} = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
@@ -58,7 +58,8 @@ export default function TimeCard({isDisabled}) {
         enterKeyHint="done"
         inputAccessoryViewButtonLabel={translate('reminders.time.done')}
         selectTextOnFocus
-        style={[styles.input, {fontSize: scaleSize(TIME_FONT_SIZE)}]}
+        fontSize={TIME_FONT_SIZE}
+        style={styles.input}
         trailing={
           <IconButton
             testID="reminders.pickerButton"

@@ -71,7 +71,7 @@ export default function ResultSummary({search}) {
       <View style={styles.line}>
         <Text
           testID="search.summary"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="label"
           color="textMuted">
           {formatSummary(search)}

@@ -77,6 +77,17 @@ describe('before a read has succeeded', () => {
     expect(storage.setItem).not.toHaveBeenCalled();
   });
 
+  test('a pinched text size outlasts the stored one', async () => {
+    const storage = createStorage({settings: {textScale: 1.2}});
+    storage.delayNextRead(6000);
+    const store = await launchStore(storage);
+
+    store.dispatch(updateSettings({textScale: 2}));
+    await jest.advanceTimersByTimeAsync(6000);
+
+    expect(store.getState().settings.textScale).toBe(2);
+  });
+
   test('chapters that were read join the stored ones', async () => {
     const portionKey = {plan: 'monthly', dayNumber: TODAY};
     const storage = createStorage({

@@ -74,12 +74,18 @@ describe('findMissedPortion', () => {
 });
 
 test('a missed portion that was started is suggested once', () => {
-  const source = {plan: 'monthly', dayNumber: TODAY - 1};
-  const otherReading = {source, position: {chapterNumber: 19, verseNumber: 1}};
+  const missedPortionKey = {plan: 'monthly', dayNumber: TODAY - 1};
+  const progress = createProgress([-2]);
+  progress.portionRecords.push({
+    ...missedPortionKey,
+    readChapterNumbers: [18],
+    position: {chapterNumber: 19, verseNumber: 1},
+  });
 
-  expect(
-    getSuggestions(createProgress([-2], {otherReading}), TODAYS_KEY),
-  ).toEqual({otherReading: null, missedPortionKey: source});
+  expect(getSuggestions(progress, TODAYS_KEY)).toEqual({
+    missedPortionKey,
+    interruptedRecord: null,
+  });
 });
 
 test('a started portion with no position resumes at its first unread chapter', () => {
