@@ -25,6 +25,7 @@ export const TYPOGRAPHY = {
   title: {fontFamily: FONTS.sansBold, fontSize: 19, lineHeight: 28},
   strong: {fontFamily: FONTS.sansBold, fontSize: 16, lineHeight: 24},
   body: {fontFamily: FONTS.sans, fontSize: 16, lineHeight: 24},
+  segment: {fontFamily: FONTS.sansMedium, fontSize: 15, lineHeight: 22},
   label: {fontFamily: FONTS.sansMedium, fontSize: 14, lineHeight: 20},
   caption: {fontFamily: FONTS.sans, fontSize: 13, lineHeight: 19},
 };

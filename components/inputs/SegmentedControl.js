@@ -6,11 +6,10 @@ import {
   MIN_TARGET_SIZE,
   RADIUS,
   SPACING,
+  TYPOGRAPHY,
 } from '../../styles/tokens';
+import Text from '../text/Text';
 
-const FONT_SIZE = 15;
-// Heebo's own line height, in ems.
-const NATURAL_LINE_HEIGHT = 1.47;
 const PAPER_VERTICAL_PADDING = 9;
 
 /** `options` is `[{value, label}]`. Segments wrap when their labels do not fit. */
@@ -22,23 +21,24 @@ export default function SegmentedControl({
   testID,
 }) {
   const {colors, interfaceTextScale, targetSize} = useAppTheme();
-  const fontSize = FONT_SIZE * interfaceTextScale;
-  const minHeight = targetSize - 2 * PAPER_VERTICAL_PADDING;
-  const paddingTop = Math.max(
-    0,
-    (minHeight - fontSize * NATURAL_LINE_HEIGHT) / 2,
+  const lineHeight = Math.max(
+    targetSize - 2 * PAPER_VERTICAL_PADDING,
+    TYPOGRAPHY.segment.lineHeight * interfaceTextScale,
   );
-  const labelStyle = {fontSize, minHeight, paddingTop};
   const buttons = options.map(option => ({
-    ...option,
+    value: option.value,
+    label: (
+      <Text
+        variant="segment"
+        color={option.value === value ? 'onPrimary' : 'text'}
+        isCentered
+        style={{lineHeight}}>
+        {option.label}
+      </Text>
+    ),
     accessibilityLabel: option.label,
     disabled: isDisabled,
-    labelMaxFontSizeMultiplier: 1,
-    labelStyle: [
-      styles.label,
-      labelStyle,
-      {color: option.value === value ? colors.onPrimary : colors.text},
-    ],
+    labelStyle: styles.label,
     style: styles.segment,
     testID: `${testID}.${option.value}`,
   }));
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET_SIZE,
   },
   // Takes back most of Paper's fixed padding, so that five segments fit a phone.
-  label: {lineHeight: undefined, marginHorizontal: -SPACING.md, maxWidth: 400},
+  label: {marginHorizontal: -SPACING.md, maxWidth: 400},
   disabled: {opacity: DISABLED_OPACITY},
 });

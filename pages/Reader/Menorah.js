@@ -15,10 +15,22 @@ import MenorahShape from './MenorahShape';
 import MenorahWords from './MenorahWords';
 import {MENORAH_ZOOM, useMenorahZoom} from './useMenorahZoom';
 
+const ASPECT_RATIO = MENORAH.width / MENORAH.height;
+// The bars and rows around the menorah. Below MIN_HEIGHT it scrolls instead.
+const RESERVED_HEIGHT = 356;
+const MIN_HEIGHT = 440;
+
 /** Chapter 67: its heading, then a verse on each branch. */
 export default function Menorah() {
-  const width = useContentWidth() - 2 * SPACING.lg;
-  const height = (width * MENORAH.height) / MENORAH.width;
+  const maxHeight = Math.max(
+    MIN_HEIGHT,
+    useSafeAreaFrame().height - RESERVED_HEIGHT,
+  );
+  const width = Math.min(
+    useContentWidth() - 2 * SPACING.lg,
+    maxHeight * ASPECT_RATIO,
+  );
+  const height = width / ASPECT_RATIO;
   const {zoom, changeZoom, zoomStyle, gesture} = useMenorahZoom(width, height);
   const unitSize = (width * zoom) / MENORAH.width;
   const [heading, ...verses] = getVerses(MENORAH_CHAPTER_NUMBER);
@@ -35,7 +47,7 @@ export default function Menorah() {
           role="img"
           aria-label={verses.map(verse => verse.text).join(' ')}
           collapsable={false}
-          style={[styles.centered, styles.viewport, {height}]}>
+          style={[styles.centered, styles.viewport, {height, width}]}>
           <Animated.View
             aria-hidden
             style={[
@@ -65,5 +77,5 @@ export default function Menorah() {
 const styles = StyleSheet.create({
   container: {gap: SPACING.sm, paddingTop: SPACING.xs},
   centered: {alignItems: 'center', justifyContent: 'center'},
-  viewport: {overflow: 'hidden'},
+  viewport: {alignSelf: 'center', overflow: 'hidden'},
 });

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/lists/ListRow';
-import {PRAYER_ICONS} from '../../components/prayers/prayerIcons';
 import PrayerTextRow from '../../components/prayers/PrayerTextRow';
 import {useAppTheme} from '../../hooks/useAppTheme';
 import {useSetting} from '../../hooks/useSetting';
@@ -27,7 +26,7 @@ function PrayerText({prayerId}) {
 
 /** The prayer before or after Psalms. Its text loads when the card expands. */
 export default function PsalmsPrayerCard({prayerId}) {
-  const {colors} = useAppTheme();
+  const {colors, targetSize} = useAppTheme();
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -38,13 +37,16 @@ export default function PsalmsPrayerCard({prayerId}) {
       ]}>
       <ListRow
         testID={`reader.${prayerId}`}
-        icon={PRAYER_ICONS[prayerId]}
+        style={{
+          backgroundColor: colors.primaryContainer,
+          minHeight: targetSize,
+        }}
         title={getCatalogEntry(prayerId).title}
         aria-expanded={isExpanded}
         trailing={
           <Icon
             name={isExpanded ? 'chevron-up' : 'chevron-down'}
-            color="textMuted"
+            color="primary"
           />
         }
         onPress={() => setIsExpanded(!isExpanded)}
@@ -56,7 +58,7 @@ export default function PsalmsPrayerCard({prayerId}) {
 
 const styles = StyleSheet.create({
   card: {
-    borderRadius: RADIUS.card,
+    borderRadius: RADIUS.control,
     borderWidth: 1,
     marginVertical: SPACING.sm,
     overflow: 'hidden',
