@@ -25,6 +25,8 @@ function captureSearch(
 captureSearch('before-typing', {});
 captureSearch('results', {query: 'ירושלים', filters: ['book.5']});
 captureSearch('approximate', {query: 'אשא עיניי אל השמיים'});
+captureSearch('name-mode-offer', {query: 'שיר של פגעים'});
+captureSearch('not-hebrew', {query: 'David'});
 captureSearch('too-short', {query: 'א'});
 captureSearch('too-long', {query: 'הללויה '.repeat(15)});
 captureSearch('no-match', {query: 'טלפון'});

@@ -1,7 +1,8 @@
 import memoize from 'lodash.memoize';
 import {CHAPTERS} from '../psalms/chapters';
 import {formatChapterTitle} from '../psalms/psalmLabels';
-import {findMatches} from './findMatches';
+import {searchChapterGroups} from './chapterGroups';
+import {findMatches, hasPhraseMatch} from './findMatches';
 import {parseQuery} from './query';
 import {createSearchIndex} from './searchIndex';
 
@@ -30,12 +31,7 @@ const getNameIndex = memoize(() =>
   createSearchIndex(getNames().map(name => name.text)),
 );
 
-/**
- * Returns the chapters with a common name, title, opening words or subtitle
- * that matches `query`, best first, as `{chapterNumber, text, patternSources,
- * isApproximate}`. `text` is the chapter's best match.
- */
-export function searchChapterNames(query) {
+function matchNames(query) {
   const matches = findMatches(getNameIndex(), parseQuery(query));
   const resultByChapter = new Map();
   for (const {textIndex, ...match} of matches) {
@@ -45,4 +41,19 @@ export function searchChapterNames(query) {
     }
   }
   return [...resultByChapter.values()];
+}
+
+/**
+ * Returns the chapters with a common name, title, opening words or subtitle
+ * that matches `query`, best first, as `{chapterNumber, text, patternSources,
+ * isApproximate}`. `text` is the chapter's best match. Without a phrase match,
+ * the chapters of a group that `query` names replace the approximate results.
+ */
+export function searchChapterNames(query) {
+  const nameResults = matchNames(query);
+  if (hasPhraseMatch(nameResults)) {
+    return nameResults;
+  }
+  const groupResults = searchChapterGroups(query);
+  return groupResults.length > 0 ? groupResults : nameResults;
 }

@@ -120,3 +120,8 @@ export function findMatches(index, terms) {
     ? matches
     : matchApproximately(index, terms);
 }
+
+/** Returns whether `matches` has a match that is not approximate. */
+export function hasPhraseMatch(matches) {
+  return matches.some(match => !match.isApproximate);
+}

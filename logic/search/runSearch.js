@@ -2,12 +2,17 @@ import {calculateGematria} from '../hebrew/gematria';
 import {removeMarks} from '../hebrew/normalization';
 import {CHAPTERS, getChapter} from '../psalms/chapters';
 import {searchChapterNames} from './chapterNames';
-import {parseChapterReference} from './chapterReference';
+import {isChapterReference, parseChapterReference} from './chapterReference';
 import {filterChapters} from './filters';
+import {hasPhraseMatch} from './findMatches';
 import {getLetterPair} from './letterPair';
 import {findNameVerses} from './nameVerses';
 import {isQueryTooLong, parseQuery} from './query';
 import {searchVerses} from './searchVerses';
+
+const TEXT_MODES = ['words', 'chapterName'];
+// Latin, Cyrillic and Arabic.
+const NON_HEBREW_LETTER = /[a-z\u0400-\u0481\u0621-\u064A]/i;
 
 function findByNumber(query) {
   const reference = parseChapterReference(query);
@@ -37,9 +42,38 @@ const MODES = {
 
 export const SEARCH_MODES = Object.keys(MODES);
 
+/** Returns whether `mode` searches text and `query` is a chapter reference. */
+export function isReferenceSearch(mode, query) {
+  return TEXT_MODES.includes(mode) && isChapterReference(query);
+}
+
+/**
+ * Returns the chapter that the reference `query` names, then its phrase matches
+ * in `mode`, because מזמור לד is also the start of מזמור לדוד.
+ */
+function findByReference(mode, query) {
+  const textResults = /\d/.test(query) ? [] : MODES[mode].findResults(query);
+  if (!hasPhraseMatch(textResults)) {
+    return findByNumber(query);
+  }
+  const reference = parseChapterReference(query);
+  if (!reference) {
+    return textResults;
+  }
+  // A list holds either verses or chapters, so verse 1 represents the chapter.
+  const firstResult =
+    mode === 'words' ? {verseNumber: 1, ...reference} : reference;
+  const otherResults = textResults.filter(
+    ({chapterNumber, verseNumber}) =>
+      chapterNumber !== firstResult.chapterNumber ||
+      verseNumber !== firstResult.verseNumber,
+  );
+  return [firstResult, ...otherResults];
+}
+
 /**
  * Returns `{status, results}` before any filter. `status` is blank (`results`
- * then has every chapter), tooLong, tooShort or searched.
+ * then has every chapter), tooLong, tooShort, notHebrew or searched.
  */
 export function runSearch(mode, query) {
   if (removeMarks(query).trim() === '') {
@@ -49,10 +83,25 @@ export function runSearch(mode, query) {
   if (isQueryTooLong(query)) {
     return {status: 'tooLong', results: []};
   }
+  if (isReferenceSearch(mode, query)) {
+    return {status: 'searched', results: findByReference(mode, query)};
+  }
   if (MODES[mode].isTooShort(query)) {
-    return {status: 'tooShort', results: []};
+    const status = NON_HEBREW_LETTER.test(query) ? 'notHebrew' : 'tooShort';
+    return {status, results: []};
   }
   return {status: 'searched', results: MODES[mode].findResults(query)};
+}
+
+/** Returns whether the chapterName mode matches `query` better than `wordResults` do. */
+export function hasBetterNameResults(query, wordResults) {
+  if (hasPhraseMatch(wordResults)) {
+    return false;
+  }
+  const {results} = runSearch('chapterName', query);
+  return wordResults.length === 0
+    ? results.length > 0
+    : hasPhraseMatch(results);
 }
 
 /** Only a name verse can come from another book, and only it has `bookId`. */

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import Button from '../../components/buttons/Button';
 import IconButton from '../../components/buttons/IconButton';
 import SegmentedControl from '../../components/inputs/SegmentedControl';
 import TextField from '../../components/inputs/TextField';
@@ -8,6 +9,7 @@ import {translate} from '../../logic/localization/localization';
 import {MAX_QUERY_LENGTH} from '../../logic/search/query';
 import {SEARCH_MODES} from '../../logic/search/runSearch';
 import {SPACING} from '../../styles/tokens';
+import {createModeAction} from './emptyStates';
 import FilterBar from './FilterBar';
 import ResultSummary from './ResultSummary';
 
@@ -72,6 +74,13 @@ export default function SearchForm({search}) {
         <Text testID="search.hint" variant="caption" color="textMuted">
           {translate(`search.modes.${mode}.hint`)}
         </Text>
+      )}
+      {results.length > 0 && search.isNameModeSuggested && (
+        <Button
+          variant="text"
+          icon="magnify"
+          {...createModeAction(search, 'chapterName')}
+        />
       )}
       {results.length > 0 && <ResultSummary search={search} />}
     </View>

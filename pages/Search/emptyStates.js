@@ -1,11 +1,30 @@
 import {calculateGematria} from '../../logic/hebrew/gematria';
 import {translate} from '../../logic/localization/localization';
+import {isReferenceSearch} from '../../logic/search/runSearch';
 
-function createModeAction(search, mode) {
+/** Returns the props of a Button that runs the same query in `mode`. */
+export function createModeAction(search, mode) {
   return {
     testID: 'search.switchModeButton',
     label: translate(`search.empty.switchTo.${mode}`),
     onPress: () => search.setMode(mode),
+  };
+}
+
+function createNewSearchAction(search) {
+  return {
+    testID: 'search.empty.clearQueryButton',
+    label: translate('search.empty.newSearch'),
+    onPress: () => search.setQuery(''),
+  };
+}
+
+function getNotHebrewState(search) {
+  return {
+    icon: 'keyboard-outline',
+    title: translate('search.empty.notHebrew.title'),
+    message: translate('search.empty.notHebrew.message'),
+    action: createNewSearchAction(search),
   };
 }
 
@@ -44,9 +63,10 @@ function getFilteredTexts(search) {
 }
 
 function getNoMatchTexts({mode, query}) {
+  const key = isReferenceSearch(mode, query) ? 'number' : mode;
   return {
-    title: translate(`search.empty.${mode}.title`),
-    message: translate(`search.empty.${mode}.message`, {
+    title: translate(`search.empty.${key}.title`),
+    message: translate(`search.empty.${key}.message`, {
       value: calculateGematria(query),
     }),
   };
@@ -60,20 +80,25 @@ function getNoMatchAction(search) {
       onPress: search.clearFilters,
     };
   }
-  if (search.mode === 'chapterName') {
+  if (
+    search.mode === 'chapterName' &&
+    !isReferenceSearch(search.mode, search.query)
+  ) {
     return createModeAction(search, 'words');
   }
-  return {
-    testID: 'search.empty.clearQueryButton',
-    label: translate('search.empty.newSearch'),
-    onPress: () => search.setQuery(''),
-  };
+  if (search.isNameModeSuggested) {
+    return createModeAction(search, 'chapterName');
+  }
+  return createNewSearchAction(search);
 }
 
 /** Returns the props of the EmptyState for a `search` without results. */
 export function getEmptyState(search) {
   if (search.status === 'tooShort') {
     return getTooShortState(search);
+  }
+  if (search.status === 'notHebrew') {
+    return getNotHebrewState(search);
   }
   const isHiddenByFilters = search.unfilteredCount > 0;
   return {

@@ -2,7 +2,11 @@ import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectFavoriteChapterNumbers} from '../../data/store/favoritesSlice';
 import {toggleFilter} from '../../logic/search/filters';
-import {filterResults, runSearch} from '../../logic/search/runSearch';
+import {
+  filterResults,
+  hasBetterNameResults,
+  runSearch,
+} from '../../logic/search/runSearch';
 
 export function useSearch() {
   const [mode, setMode] = useState('words');
@@ -18,6 +22,10 @@ export function useSearch() {
     () => filterResults(unfilteredResults, filters, favoriteChapterNumbers),
     [unfilteredResults, filters, favoriteChapterNumbers],
   );
+  const isNameModeSuggested = useMemo(
+    () => mode === 'words' && hasBetterNameResults(query, unfilteredResults),
+    [mode, query, unfilteredResults],
+  );
 
   return {
     mode,
@@ -27,6 +35,7 @@ export function useSearch() {
     results,
     unfilteredCount: unfilteredResults.length,
     hasFavorites: favoriteChapterNumbers.length > 0,
+    isNameModeSuggested,
     setMode,
     setQuery,
     toggleFilter: filter =>

@@ -1,4 +1,12 @@
-import {filterResults, runSearch} from '../../../logic/search/runSearch';
+import {formatHebrewNumeral} from '../../../logic/hebrew/numerals';
+import {translate} from '../../../logic/localization/localization';
+import {CHAPTERS, GROUP_IDS} from '../../../logic/psalms/chapters';
+import {
+  filterResults,
+  hasBetterNameResults,
+  runSearch,
+} from '../../../logic/search/runSearch';
+import {getGroupChapterNumbers} from '../../../test/getGroupChapterNumbers';
 
 function findChapterNumbers(mode, query) {
   return runSearch(mode, query).results.map(result => result.chapterNumber);
@@ -7,7 +15,11 @@ function findChapterNumbers(mode, query) {
 test.each([
   ['words', ' \u200F', 'blank'],
   ['words', 'א', 'tooShort'],
-  ['words', 'David', 'tooShort'],
+  ['words', 'David', 'notHebrew'],
+  ['words', 'Давид', 'notHebrew'],
+  ['gematria', 'David', 'notHebrew'],
+  ['nameVerse', 'David', 'notHebrew'],
+  ['chapterName', 'David', 'notHebrew'],
   ['words', 'ה׳', 'searched'],
   ['words', 'א'.repeat(101), 'tooLong'],
   ['words', 'בָּ'.repeat(100), 'searched'],
@@ -49,6 +61,54 @@ describe('number mode', () => {
   );
 });
 
+describe.each(['words', 'chapterName'])('a reference in the %s mode', mode => {
+  test.each([
+    ['פרק כג', {chapterNumber: 23}],
+    [' תְּהִלִּים, פרק כ"ג ', {chapterNumber: 23}],
+    ['תהילים 121', {chapterNumber: 121}],
+    ['מזמור 23', {chapterNumber: 23}],
+    ['23', {chapterNumber: 23}],
+    ['תהילים כג, ד', {chapterNumber: 23, verseNumber: 4}],
+  ])('"%s" finds only %j', (query, expectedResult) => {
+    expect(runSearch(mode, query).results).toEqual([expectedResult]);
+  });
+
+  test.each(['פרק', 'מזמור'])('with %s puts each chapter first', label => {
+    const missedChapters = CHAPTERS.filter(({number}) => {
+      const query = `${label} ${formatHebrewNumeral(number)}`;
+      return findChapterNumbers(mode, query)[0] !== number;
+    });
+
+    expect(missedChapters).toEqual([]);
+  });
+
+  test('keeps the matches of an unfinished phrase', () => {
+    expect(findChapterNumbers(mode, 'מזמור לד')).toContain(23);
+  });
+
+  test.each(['פרק 151', 'פרק קנא'])('"%s" finds nothing', query => {
+    expect(findChapterNumbers(mode, query)).toEqual([]);
+  });
+});
+
+test.each([
+  ['לא לנו', 115],
+  ['4 גם כי אלך', 23],
+])('the words mode reads "%s" as text', (query, chapterNumber) => {
+  expect(findChapterNumbers('words', query)[0]).toBe(chapterNumber);
+});
+
+test.each([
+  ['התיקון הכללי', true],
+  ['תיקון חצות', true],
+  ['מזמור לתודה', false],
+  ['טלפון', false],
+])('hasBetterNameResults for "%s" is %s', (query, expected) => {
+  const {results} = runSearch('words', query);
+
+  expect(hasBetterNameResults(query, results)).toBe(expected);
+});
+
 describe('gematria mode', () => {
   test.each([
     ['א', [1]],
@@ -72,6 +132,20 @@ describe('chapter name mode', () => {
     ['a subtitle', 'חתונת המלך', 45],
   ])('puts first the chapter with %s', (_, query, chapterNumber) => {
     expect(findChapterNumbers('chapterName', query)[0]).toBe(chapterNumber);
+  });
+
+  test.each([
+    ...GROUP_IDS.map(id => [translate(`psalms.groups.${id}`), id]),
+    ['תיקון הכללי', 'generalTikkun'],
+    ['תיקון כללי', 'generalTikkun'],
+    ['תִּקּוּן־הַכְּלָלִי', 'generalTikkun'],
+    ['תיקון הכ', 'generalTikkun'],
+    ['התיקון חצות', 'midnightTikkun'],
+    ['תיקון החצות', 'midnightTikkun'],
+  ])('"%s" lists the group %s', (query, groupId) => {
+    expect(findChapterNumbers('chapterName', query)).toEqual(
+      getGroupChapterNumbers(groupId),
+    );
   });
 
   test('lists a chapter once when its name and its opening both match', () => {

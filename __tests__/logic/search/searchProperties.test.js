@@ -97,7 +97,7 @@ test('narrowing keeps every verse that a full scan matches, in order', () => {
   });
 });
 
-test.each(SEARCH_MODES)('the %s mode throws for no input', mode => {
+test.each(SEARCH_MODES)('the %s mode never throws', mode => {
   assertProperty(noiseArbitrary, query => {
     expect(() => runSearch(mode, query)).not.toThrow();
   });
