@@ -21,7 +21,7 @@ async function renderName(name, appOptions) {
   return app;
 }
 
-describe('acceptance check 5', () => {
+describe('a typed name', () => {
   test('refuses a fifth word', async () => {
     const {user} = await renderName('גד דן בן');
 

@@ -1,5 +1,6 @@
 import memoize from 'lodash.memoize';
 import {foldFinalLetters, removeMarks} from '../hebrew/normalization';
+import {translate} from '../localization/localization';
 import {CITIES} from './cities';
 import {formatCountryName} from './cityLabels';
 
@@ -24,6 +25,11 @@ function getSuffixKeys(name) {
   return splitWords(name).map((_, index, words) => words.slice(index).join(''));
 }
 
+function getCountryNames(city) {
+  const aliases = translate('cities.countryAliases')[city.country] ?? [];
+  return [formatCountryName(city), ...aliases];
+}
+
 const getSearchEntries = memoize(() =>
   CITIES.map(city => {
     const names = [city.nameHe, ...(city.aliases ?? []), city.id];
@@ -32,7 +38,7 @@ const getSearchEntries = memoize(() =>
       city,
       nameKeys,
       skeletons: nameKeys.map(getSkeleton),
-      countryKeys: getSuffixKeys(formatCountryName(city)),
+      countryKeys: getCountryNames(city).flatMap(getSuffixKeys),
     };
   }).sort((a, b) => (a.city.nameHe < b.city.nameHe ? -1 : 1)),
 );

@@ -32,7 +32,7 @@ function formatCounts(name, verseCount) {
 
 /** `form` is the value of useNameEntry. */
 export default function NameForm({form, verseCount}) {
-  const {entry, refusal} = form;
+  const {entry, validationError} = form;
   const fieldButtons = (
     <>
       <IconButton
@@ -59,7 +59,8 @@ export default function NameForm({form, verseCount}) {
         enterKeyHint="done"
         trailing={entry.name !== '' && fieldButtons}
         errorMessage={
-          refusal && translate(`nameReading.refusals.${refusal}`, LIMITS)
+          validationError &&
+          translate(`nameReading.validationErrors.${validationError}`, LIMITS)
         }
       />
       <Text testID="nameReading.counts" variant="caption" color="textMuted">

@@ -15,7 +15,8 @@ export function useActiveSection(rows) {
 
   function trackVisibleRows({firstIndex, lastIndex}) {
     const topSectionIndex = rows[firstIndex]?.sectionIndex ?? 0;
-    // The last sections cannot scroll to the top, so a jump to one stands.
+    // The last sections cannot scroll to the top, so at the end of the list
+    // the selected index is kept.
     const isAtEnd = firstIndex > 0 && lastIndex === rows.length - 1;
     setSectionIndex(current =>
       isAtEnd ? Math.max(current, topSectionIndex) : topSectionIndex,

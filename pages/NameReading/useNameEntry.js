@@ -12,14 +12,14 @@ const EMPTY_ENTRY = {name: '', hasKeraSatan: false, hasNeshama: false};
 export function useNameEntry() {
   const showToast = useToast();
   const [draft, setDraft] = useState(EMPTY_ENTRY);
-  const [refusal, setRefusal] = useState(null);
+  const [validationError, setValidationError] = useState(null);
   const [openCount, setOpenCount] = useState(0);
   const entry = useMemo(() => ({...draft, name: draft.name.trim()}), [draft]);
 
   function changeText(text) {
     const input = applyNameInput(draft.name, text);
     setDraft({...draft, name: input.name});
-    setRefusal(input.refusal);
+    setValidationError(input.validationError);
     if (input.hasRemovedCharacters) {
       showToast(translate('nameReading.removedCharacters'));
     }
@@ -27,7 +27,7 @@ export function useNameEntry() {
 
   function replaceEntry(newEntry) {
     setDraft(newEntry);
-    setRefusal(null);
+    setValidationError(null);
   }
 
   function openEntry(savedEntry) {
@@ -38,7 +38,7 @@ export function useNameEntry() {
   return {
     entry,
     text: draft.name,
-    refusal,
+    validationError,
     openCount,
     changeText,
     openEntry,

@@ -77,6 +77,23 @@ test('finds the cities of a country', () => {
   ]);
 });
 
+test.each([
+  ['ארה"ב', 'US'],
+  ['ארה״ב', 'US'],
+  ['ארהב', 'US'],
+  ['אמריקה', 'US'],
+  ['usa', 'US'],
+  ['אנגליה', 'GB'],
+  ['שוויץ', 'CH'],
+  ['תורכיה', 'TR'],
+])('the country alias %s lists the cities of %s first', (query, country) => {
+  const expectedCities = CITIES.filter(city => city.country === country);
+
+  const firstCities = searchCities(query).slice(0, expectedCities.length);
+
+  expect(new Set(firstCities)).toEqual(new Set(expectedCities));
+});
+
 test('lists every city for a blank query', () => {
   expect(searchCities(' ')).toHaveLength(CITIES.length);
 });

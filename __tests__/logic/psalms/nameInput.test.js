@@ -11,10 +11,19 @@ test.each([
 ])('cleans up %s without a report', (_, input, name) => {
   expect(applyNameInput('', input)).toEqual({
     name,
-    refusal: null,
+    validationError: null,
     hasRemovedCharacters: false,
   });
 });
+
+test.each([...',،;:./\\|_+&•(', ', ', ' / '])(
+  'reads "%s" as a space',
+  separator => {
+    expect(applyNameInput('', `משה${separator}שרה`)).toEqual(
+      applyNameInput('', 'משה שרה'),
+    );
+  },
+);
 
 test.each(['דודx', 'ד7וד', 'דוד🙏', 'דוד!'])(
   'reports a removal from %s',
@@ -33,7 +42,7 @@ test('keeps the space that precedes the next word', () => {
 test('accepts four words of 12 letters', () => {
   const name = Array(4).fill('אבגדהוזחטיכל').join(' ');
 
-  expect(applyNameInput('', name)).toMatchObject({name, refusal: null});
+  expect(applyNameInput('', name)).toMatchObject({name, validationError: null});
 });
 
 test.each([
@@ -48,7 +57,7 @@ test.each([
 ])('refuses %s', (_, previousName, input, name) => {
   expect(applyNameInput(previousName, input)).toMatchObject({
     name,
-    refusal: 'tooManyWords',
+    validationError: 'tooManyWords',
   });
 });
 
@@ -58,7 +67,7 @@ test.each([
 ])('refuses a thirteenth letter %s of a word', (_, input) => {
   expect(applyNameInput('אבגדהוזחטיכל', input)).toMatchObject({
     name: 'אבגדהוזחטיכל',
-    refusal: 'wordTooLong',
+    validationError: 'wordTooLong',
   });
 });
 
