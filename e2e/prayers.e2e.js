@@ -14,7 +14,7 @@ function getFirstEditorItem(page) {
   return page.getByTestId(/^prayerListEditor\.item\./).first();
 }
 
-test('a prayer dragged to the top stays there after a restart (acceptance check 7)', async ({
+test('a prayer dragged to the top stays there after a restart', async ({
   page,
   touch,
 }) => {

@@ -34,7 +34,7 @@ async function pressFirstNotification(notifications) {
 
 const SUNDAY_EVENING = '2027-01-17T17:00+02:00';
 
-test('a 17:00 reminder skips Friday and names the chapters on Sunday (acceptance check 10)', async () => {
+test('a 17:00 reminder skips Friday and names the chapters on Sunday', async () => {
   const {notifications, advanceTimeTo} = await launchWithReminders();
 
   await advanceTimeTo(SUNDAY_EVENING);

@@ -6,7 +6,7 @@ import {advanceTimers, renderApp, setAppState} from '../../test/renderApp';
 
 const getPortionTitle = () => screen.getByTestId('home.dailyPortion');
 
-describe('a fresh install (acceptance check 1)', () => {
+describe('a fresh install', () => {
   test('shows the monthly chapters of the day', async () => {
     await renderApp();
 
@@ -25,7 +25,7 @@ describe('a fresh install (acceptance check 1)', () => {
   });
 });
 
-describe('the weekly plan (acceptance check 2)', () => {
+describe('the weekly plan', () => {
   test.each([
     ['Monday', '2027-01-11', 'פרק ל', 'יום שני · 1 מתוך 21'],
     ['Tuesday', '2027-01-12', 'פרק נא', 'יום שלישי · 1 מתוך 22'],
@@ -44,7 +44,7 @@ describe('the weekly plan (acceptance check 2)', () => {
   });
 });
 
-describe('the theme switch (acceptance check 12)', () => {
+describe('the theme switch', () => {
   async function switchToDarkNoir() {
     const app = await renderApp();
     await app.user.press(screen.getByTestId('home.themeButton'));

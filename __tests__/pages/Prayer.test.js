@@ -52,7 +52,7 @@ describe('grace after meals', () => {
     await scrollToRow('prayer.list', LAND_BLESSING_ROW_INDEX);
   }
 
-  test('has both inserts on 30 Kislev (acceptance check 9)', async () => {
+  test('has both inserts on 30 Kislev', async () => {
     await renderLandBlessing('2026-12-10');
 
     expect(getText('prayer.insert.alHanissimOpening')).toMatch(

@@ -15,7 +15,7 @@ function getListedGroups() {
   );
 }
 
-describe('the list editor (acceptance check 7)', () => {
+describe('the list editor', () => {
   test('disables Add divider at the fifth divider', async () => {
     await renderApp({
       route: 'PrayerListEditor',
@@ -30,6 +30,15 @@ describe('the list editor (acceptance check 7)', () => {
     await pressControls('prayerListEditor.addDividerButton');
 
     expect(screen.getByLabelText('הוספת מפריד (5 מתוך 5)')).toBeDisabled();
+  });
+
+  test('a divider added at the top splits the listed prayers', async () => {
+    const {navigate} = await renderApp({route: 'PrayerListEditor'});
+
+    await pressControls('prayerListEditor.addDividerButton');
+    await navigate('Prayers');
+
+    expect(getListedGroups()).toHaveLength(2);
   });
 
   test('keeps a dropped prayer at the top after a restart', async () => {
@@ -90,8 +99,8 @@ describe('reordering without a drag', () => {
   });
 });
 
-describe('a hidden prayer (acceptance check 8)', () => {
-  test('leaves the list and opens from More prayers', async () => {
+describe('a hidden prayer', () => {
+  test('leaves the list', async () => {
     await renderApp({route: 'Prayers'});
 
     await pressControls(
@@ -99,12 +108,21 @@ describe('a hidden prayer (acceptance check 8)', () => {
       'prayerListEditor.item.hannahPrayer',
       'prayerListEditor.backButton',
     );
+
     expect(getListedGroups().flat()).not.toContain('hannahPrayer');
+  });
+
+  test('opens from More prayers', async () => {
+    await renderApp({
+      route: 'Prayers',
+      prayerList: createPrayerListItems(PRAYER_IDS, ['hannahPrayer']),
+    });
 
     await pressControls(
       'prayers.moreButton',
       'prayers.hidden.prayer.hannahPrayer',
     );
+
     expect(screen.getByRole('heading', {name: 'תפילת חנה'})).toBeOnTheScreen();
   });
 
@@ -148,6 +166,16 @@ describe('seasonal prayers', () => {
     );
 
     expect(getListedGroups().flat()).toContain('omerCount');
+  });
+
+  test('the blessing of the trees says that Nisan begins tonight', async () => {
+    await renderApp({now: '2027-04-07T10:00:00+03:00'});
+
+    await pressControls('home.prayer.treesBlessing');
+
+    expect(screen.getByTestId('prayer.seasonNotice')).toHaveTextContent(
+      /שמתחיל רק הערב/,
+    );
   });
 
   test('the card on Home opens the prayer in season', async () => {

@@ -2,15 +2,15 @@ import {screen} from '@testing-library/react-native';
 import {createFavorites} from '../../test/createStoredItems';
 import {pressControls, renderApp} from '../../test/renderApp';
 
-describe('acceptance check 4', () => {
-  test('with no favorites, that source is disabled and explained', async () => {
+describe('the favorites source', () => {
+  test('is disabled and explained with no favorites', async () => {
     await renderApp({route: 'Random'});
 
     expect(screen.getByTestId('random.source.favorites')).toBeDisabled();
     expect(screen.getByTestId('random.hint')).toHaveTextContent(/בכוכב/);
   });
 
-  test('a roll from the favorites opens the starred chapter', async () => {
+  test('opens the starred chapter on a roll', async () => {
     await renderApp({route: 'Reader', params: {chapterNumber: 23}});
     await pressControls('reader.favoriteButton', 'reader.backButton');
 

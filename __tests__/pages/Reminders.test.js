@@ -27,7 +27,7 @@ async function typeTime(user, text) {
 }
 
 describe('the time', () => {
-  test('25:10 shows an error and is not saved (acceptance check 11)', async () => {
+  test('25:10 shows an error and is not saved', async () => {
     const {user, getSaved} = await renderReminders({time: '07:30'});
 
     await typeTime(user, '25:10');

@@ -84,14 +84,24 @@ describe('the update check', () => {
     expect(network.fetchJson).toHaveBeenCalledTimes(1);
   });
 
-  test("fills What's new with plain text that outlasts a failed check", async () => {
+  test("fills What's new with plain text", async () => {
+    await renderWithNetwork({reply: NEWER_REPLY});
+
+    await pressControls('settings.updateCheck', 'settings.whatsNew');
+
+    expect(screen.getByText('<b>ערים</b> חדשות')).toBeOnTheScreen();
+  });
+
+  test('keeps the fetched notes after a failed check', async () => {
     const network = await renderWithNetwork({reply: NEWER_REPLY});
     await pressControls('settings.updateCheck');
     network.isConnected.mockResolvedValue(false);
 
     await pressControls('settings.updateCheck', 'settings.whatsNew');
 
-    expect(screen.getByText('<b>ערים</b> חדשות')).toBeOnTheScreen();
+    expect(screen.getByTestId('whatsNew.release.1.4.0')).toHaveTextContent(
+      /ערים/,
+    );
   });
 });
 

@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {createFakeNotifeeModule} from '../../test/fakes/createFakeNotifeeModule';
+import {flushPromises} from '../../test/flushPromises';
 
 const EVENT_NAME = 'app.notifee.notification-event';
 const TARGET = {plan: 'weekly', dayNumber: 739960};
@@ -21,8 +22,6 @@ beforeEach(() => {
   notifee = require('@notifee/react-native');
   notifications = require('../../services/notifications').default;
 });
-
-const flushPromises = () => new Promise(setImmediate);
 
 /** Returns the arguments that pass Notifee's validation to its native half. */
 async function scheduleReminder({body = 'פרקים א–ט', target = TARGET} = {}) {

@@ -9,11 +9,12 @@ const REMINDERS_ON = {dailyOn: true, monthStartOn: true, time: '07:30'};
 const FULL_MESSAGE =
   'לומר היום שלושה פרקי תהילים לרפואת שרה בת רחל ולהצלחת הנכדים בלימודים, ואחר כך להתקשר לדודה מרים ולשאול מה שלומה ושלומם.';
 
-const tap =
+const createTapStep =
   (...testIDs) =>
   page =>
     tapControls(page, ...testIDs);
-const fill = (testID, text) => page => page.getByTestId(testID).fill(text);
+const createFillStep = (testID, text) => page =>
+  page.getByTestId(testID).fill(text);
 const scrollTo = testID => page =>
   page
     .getByTestId(testID)
@@ -24,7 +25,7 @@ const setScenario = query => page =>
 
 function captureFromSettings(name, appOptions, ...steps) {
   captureScene(name, appOptions, async page => {
-    for (const runStep of [tap('tabs.settings'), ...steps]) {
+    for (const runStep of [createTapStep('tabs.settings'), ...steps]) {
       await runStep(page);
     }
   });
@@ -35,7 +36,7 @@ function captureReminders(name, query, reminderSettings, ...steps) {
     `reminders-${name}`,
     {...IN_JERUSALEM, reminderSettings},
     setScenario(query),
-    tap('settings.reminders'),
+    createTapStep('settings.reminders'),
     ...steps,
   );
 }
@@ -51,37 +52,53 @@ for (const scenario of ['slow', 'current', 'newer', 'offline']) {
     {},
     setScenario(`update=${scenario}`),
     scrollTo('settings.whatsNew'),
-    tap('settings.updateCheck'),
+    createTapStep('settings.updateCheck'),
   );
 }
 captureFromSettings(
   'settings-link-failed',
   {},
   setScenario('links=fail'),
-  tap('settings.contact'),
+  createTapStep('settings.contact'),
 );
-captureFromSettings('whats-new-installed', {}, tap('settings.whatsNew'));
+captureFromSettings(
+  'whats-new-installed',
+  {},
+  createTapStep('settings.whatsNew'),
+);
 captureFromSettings(
   'whats-new-newer',
   {},
   setScenario('update=newer'),
-  tap('settings.updateCheck', 'settings.storeButton', 'settings.whatsNew'),
+  createTapStep(
+    'settings.updateCheck',
+    'settings.storeButton',
+    'settings.whatsNew',
+  ),
 );
-captureFromSettings('credits-top', {}, tap('settings.credits'));
+captureFromSettings('credits-top', {}, createTapStep('settings.credits'));
 for (const sectionId of ['prayers', 'software']) {
   captureFromSettings(
     `credits-${sectionId}`,
     {},
-    tap('settings.credits'),
+    createTapStep('settings.credits'),
     scrollTo(`credits.${sectionId}`),
   );
 }
 
-captureFromSettings('city-chosen', IN_JERUSALEM, tap('settings.city'));
+captureFromSettings(
+  'city-chosen',
+  IN_JERUSALEM,
+  createTapStep('settings.city'),
+);
 captureFromSettings(
   'city-abroad',
   {},
-  tap('settings.city', 'cityPicker.bottomButton', 'cityPicker.abroad.tunis'),
+  createTapStep(
+    'settings.city',
+    'cityPicker.bottomButton',
+    'cityPicker.abroad.tunis',
+  ),
 );
 for (const [name, query] of [
   ['search', 'קרית'],
@@ -90,8 +107,8 @@ for (const [name, query] of [
   captureFromSettings(
     `city-${name}`,
     {},
-    tap('settings.city'),
-    fill('cityPicker.query', query),
+    createTapStep('settings.city'),
+    createFillStep('cityPicker.query', query),
   );
 }
 
@@ -112,7 +129,7 @@ captureReminders(
   'invalid-time',
   GRANTED,
   REMINDERS_ON,
-  fill('reminders.time', '25:10'),
+  createFillStep('reminders.time', '25:10'),
 );
 for (const [name, message] of [
   ['empty', ''],
@@ -122,6 +139,6 @@ for (const [name, message] of [
     `message-${name}`,
     GRANTED,
     {...REMINDERS_ON, content: 'custom', message},
-    tap('reminders.message'),
+    createTapStep('reminders.message'),
   );
 }

@@ -6,7 +6,7 @@ import {getHebrewDate} from './hebrewDate';
 import {getOccasionIds} from './occasions';
 
 /** Returns the name of the month of a Hebrew date: כסלו, אדר א׳. */
-export function formatHebrewMonth({hebrewYear, hebrewMonth}) {
+function formatHebrewMonth({hebrewYear, hebrewMonth}) {
   const isFirstAdar = hebrewMonth === months.ADAR_I && isLeapYear(hebrewYear);
   return translate(
     isFirstAdar ? 'calendar.firstAdar' : `calendar.hebrewMonths.${hebrewMonth}`,

@@ -21,6 +21,10 @@ const SEASONS = {
 
 export const SEASON_IDS = Object.keys(SEASONS);
 
+export function getSeasonDayCount(seasonId) {
+  return SEASONS[seasonId].dayCount;
+}
+
 /** Returns the 1-based position of `date` in a season, or null outside it. */
 export function getSeasonOrdinal(seasonId, date) {
   const {getFirstDayNumber, dayCount} = SEASONS[seasonId];

@@ -1,10 +1,9 @@
 import {Zmanim} from '@hebcal/core/dist/esm/zmanim';
 import {GeoLocation} from '@hebcal/noaa';
-import {DAY_MS, getLocalInstant} from './civilDate';
+import {DAY_MS, getLocalInstant, HOUR_MS} from './civilDate';
 
 const UNIX_EPOCH_DAY_NUMBER = 719163;
 const NIGHTFALL_DEGREES = 8.5;
-const HOUR_MS = DAY_MS / 24;
 
 function createZmanim({lat, lon, tz}, dayNumber) {
   const location = new GeoLocation(null, lat, lon, 0, tz);

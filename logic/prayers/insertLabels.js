@@ -1,7 +1,7 @@
 import {translate} from '../localization/localization';
 
 /** Returns the occasion of a date condition: ראש חודש. */
-export function formatOccasion(insertId) {
+export function formatInsertOccasion(insertId) {
   return insertId === 'roshChodesh'
     ? translate('prayers.inserts.roshChodesh')
     : translate(`calendar.occasions.${insertId}`);
@@ -21,6 +21,6 @@ export function formatInsertTitle({insertIds, timing}) {
   }
   return translate('prayers.inserts.addedText', {
     timing: formatTiming(timing),
-    occasions: insertIds.map(formatOccasion).join(', '),
+    occasions: insertIds.map(formatInsertOccasion).join(', '),
   });
 }

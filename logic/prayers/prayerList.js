@@ -97,6 +97,22 @@ export function arrangePrayerList(items, {calendarDay, seasonalMode}) {
   };
 }
 
+/**
+ * Returns the index nearest to `preferredIndex` at which a new divider separates
+ * two listed prayers, or `preferredIndex` if there is no such index.
+ * `listOptions` are the options of arrangePrayerList.
+ */
+export function findDividerIndex(items, preferredIndex, listOptions) {
+  const countGroups = list =>
+    arrangePrayerList(list, listOptions).groups.length;
+  const getDistance = index => Math.abs(index - preferredIndex);
+  const groupCount = countGroups(items);
+  const [nearestIndex] = [...items.keys()]
+    .filter(index => countGroups(insertDivider(items, index)) > groupCount)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return nearestIndex ?? preferredIndex;
+}
+
 /** Returns the ids of the prayers in season that are not hidden, in order. */
 export function getSeasonalPrayerIds(items, calendarDay) {
   return items

@@ -1,7 +1,11 @@
+import {getSeasonDayCount} from '../calendar/seasons';
 import {getCatalogEntry} from './prayerCatalog';
 
 /** The number of nights in each season whose prayer changes by the night. */
-export const NIGHT_COUNT_BY_SEASON = {chanukah: 8, omer: 49};
+export const NIGHT_COUNT_BY_SEASON = {
+  chanukah: getSeasonDayCount('chanukah'),
+  omer: getSeasonDayCount('omer'),
+};
 
 export function isInSeason(prayerId, calendarDay) {
   return calendarDay.seasonIds.includes(getCatalogEntry(prayerId).season);

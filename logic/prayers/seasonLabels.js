@@ -1,8 +1,7 @@
+import {DAYS_PER_WEEK} from '../calendar/civilDate';
 import {formatCivilDate, formatHebrewDayAndMonth} from '../calendar/dateLabels';
-import {getNextSeasonStart} from '../calendar/seasons';
+import {getNextSeasonStart, getSeasonOrdinal} from '../calendar/seasons';
 import {translate} from '../localization/localization';
-
-const DAYS_IN_WEEK = 7;
 
 /** Returns the word for the night date: הערב, or after midnight הלילה. */
 export function formatTonight({isAfterMidnight}) {
@@ -18,8 +17,8 @@ export function formatNightName(date) {
 export function formatOmerSefirah(nightNumber) {
   const names = translate('prayers.omer.sefirot');
   return translate('prayers.omer.sefirah', {
-    day: names[(nightNumber - 1) % DAYS_IN_WEEK],
-    week: names[Math.floor((nightNumber - 1) / DAYS_IN_WEEK)],
+    day: names[(nightNumber - 1) % DAYS_PER_WEEK],
+    week: names[Math.floor((nightNumber - 1) / DAYS_PER_WEEK)],
   });
 }
 
@@ -58,6 +57,31 @@ function getOmerCaption(calendarDay) {
     : translate('prayers.omer.lastDay');
 }
 
+function getLeavenCaption(calendarDay) {
+  return calendarDay.isLeavenNight
+    ? translate('prayers.leaven.searchCaption', {
+        tonight: formatTonight(calendarDay),
+      })
+    : translate('prayers.leaven.burningCaption', {
+        date: formatHebrewDayAndMonth(calendarDay),
+      });
+}
+
+/** Returns 'eve' or 'lastDay' if Nisan begins or ends tonight, else null. */
+function getNisanBoundary(calendarDay) {
+  if (getSeasonOrdinal('trees', calendarDay) === null) {
+    return 'eve';
+  }
+  return getSeasonOrdinal('trees', calendarDay.nightDate) ? null : 'lastDay';
+}
+
+function getTreesCaption(calendarDay) {
+  const key = getNisanBoundary(calendarDay) ?? 'caption';
+  return translate(`prayers.trees.${key}`, {
+    tonight: formatTonight(calendarDay),
+  });
+}
+
 /** Returns what is done today in `season`, which `calendarDay` is in. */
 export function getSeasonCaption(season, calendarDay) {
   switch (season) {
@@ -66,14 +90,24 @@ export function getSeasonCaption(season, calendarDay) {
     case 'omer':
       return getOmerCaption(calendarDay);
     case 'leaven':
-      return calendarDay.isLeavenNight
-        ? translate('prayers.leaven.searchCaption', {
-            tonight: formatTonight(calendarDay),
-          })
-        : translate('prayers.leaven.burningCaption');
+      return getLeavenCaption(calendarDay);
     default:
-      return translate('prayers.trees.caption');
+      return getTreesCaption(calendarDay);
   }
+}
+
+/**
+ * Returns the notice above a seasonal prayer, which says that `season` has not
+ * begun or is ending, or null if the prayer needs none.
+ */
+export function getSeasonNotice(season, calendarDay) {
+  if (!calendarDay.seasonIds.includes(season)) {
+    return formatSeasonStart(season, calendarDay);
+  }
+  const isLastDay = getSeasonOrdinal(season, calendarDay.nightDate) === null;
+  const isNisanEve =
+    season === 'trees' && getNisanBoundary(calendarDay) === 'eve';
+  return isLastDay || isNisanEve ? getSeasonCaption(season, calendarDay) : null;
 }
 
 /** Returns the title of tonight's Omer count, or of a night that was picked. */

@@ -3,6 +3,7 @@ import {
   getCivilDayNumber,
   getLocalInstant,
   getWeekday,
+  HOUR_MS,
   SUNDAY,
 } from '../calendar/civilDate';
 import {getHebrewDate} from '../calendar/hebrewDate';
@@ -12,7 +13,7 @@ import {findSilenceWindow, getSilenceWindows} from './silence';
 
 const OCCURRENCE_COUNT = 30;
 // Android delivers an inexact alarm up to an hour late.
-const INEXACT_ALARM_DELAY_MS = 60 * 60 * 1000;
+const INEXACT_ALARM_DELAY_MS = HOUR_MS;
 
 /**
  * Of the next 30 occurrences of the reminder time, returns those for which a

@@ -3,7 +3,10 @@ import RowGroup from '../../components/lists/RowGroup';
 import SwitchRow from '../../components/lists/SwitchRow';
 import Text from '../../components/text/Text';
 import {translate} from '../../logic/localization/localization';
-import {formatOccasion, formatTiming} from '../../logic/prayers/insertLabels';
+import {
+  formatInsertOccasion,
+  formatTiming,
+} from '../../logic/prayers/insertLabels';
 import {SPACING} from '../../styles/tokens';
 
 /** Switches each insert on or off for this reading only. */
@@ -28,7 +31,7 @@ export default function InsertSwitches({reading}) {
             <SwitchRow
               key={insertId}
               testID={`prayer.insertSwitch.${insertId}`}
-              title={formatOccasion(insertId)}
+              title={formatInsertOccasion(insertId)}
               caption={insert?.timing && formatTiming(insert.timing)}
               isOn={insert !== undefined}
               onChange={isOn => overrideInsert(insertId, isOn)}

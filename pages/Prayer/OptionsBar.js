@@ -3,14 +3,17 @@ import Chip from '../../components/buttons/Chip';
 import Tag from '../../components/text/Tag';
 import {useSetting} from '../../hooks/useSetting';
 import {translate} from '../../logic/localization/localization';
-import {formatOccasion, formatTiming} from '../../logic/prayers/insertLabels';
+import {
+  formatInsertOccasion,
+  formatTiming,
+} from '../../logic/prayers/insertLabels';
 import {getCatalogEntry} from '../../logic/prayers/prayerCatalog';
 import {formatRiteName} from '../../logic/prayers/riteLabels';
 import {SPACING} from '../../styles/tokens';
 import SettingChip from './SettingChip';
 
 function formatInsertTag({id, timing}) {
-  const occasion = formatOccasion(id);
+  const occasion = formatInsertOccasion(id);
   return timing ? `${occasion} · ${formatTiming(timing)}` : occasion;
 }
 

@@ -6,10 +6,7 @@ import {
   NIGHT_COUNT_BY_SEASON,
   getTonightNumber,
 } from '../../logic/prayers/prayerSeasons';
-import {
-  formatSeasonStart,
-  getSeasonCaption,
-} from '../../logic/prayers/seasonLabels';
+import {getSeasonNotice} from '../../logic/prayers/seasonLabels';
 import NightCard from './NightCard';
 import OmerDaytimeCount from './OmerDaytimeCount';
 
@@ -24,25 +21,21 @@ export default function SeasonPanel({
   onPickNight,
 }) {
   const {season} = prayer;
-  const {omerDaytimeNumber, seasonIds} = calendarDay;
+  const {omerDaytimeNumber} = calendarDay;
   const nightCount = NIGHT_COUNT_BY_SEASON[season];
   const hasNights = nightCount !== undefined;
-  const isInSeason = seasonIds.includes(season);
+  const notice = getSeasonNotice(season, calendarDay);
   const hasNightPicker =
     hasNights && getTonightNumber(season, calendarDay) === null;
 
   return (
     <>
-      {(!isInSeason || hasNightPicker) && (
+      {notice !== null && (
         <Banner
           testID="prayer.seasonNotice"
           tone="accent"
           icon="calendar-clock-outline"
-          message={
-            isInSeason
-              ? getSeasonCaption(season, calendarDay)
-              : formatSeasonStart(season, calendarDay)
-          }
+          message={notice}
         />
       )}
       {hasNights && (

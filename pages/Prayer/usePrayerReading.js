@@ -32,11 +32,7 @@ export function usePrayerReading(prayer, calendarDay) {
     return {
       availableChoices,
       activeInserts: getActiveInserts(availableChoices.insertIds, conditions),
-      rows: groupInsertRows(rows).map(row => ({
-        ...row,
-        key: row.id,
-        type: row.kind,
-      })),
+      rows: groupInsertRows(rows).map(row => ({...row, key: row.id})),
     };
   }, [calendarDay, choices, gender, prayer, rite]);
 

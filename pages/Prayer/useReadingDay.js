@@ -2,9 +2,10 @@ import {useRef, useState} from 'react';
 import {useAppStateChange} from '../../hooks/useAppStateChange';
 import {useCalendarDay} from '../../hooks/useCalendarDay';
 import {useServices} from '../../hooks/useServices';
+import {HOUR_MS} from '../../logic/calendar/civilDate';
 
 // After this long in the background, nobody is in the middle of the prayer.
-const READING_TIMEOUT_MS = 60 * 60 * 1000;
+const READING_TIMEOUT_MS = HOUR_MS;
 
 /**
  * Returns `[readingDay, refreshDay]`. The day stays as it was when the reading

@@ -6,12 +6,17 @@ import {
   movePrayerListItem,
   selectPrayerListItems,
 } from '../../data/store/prayerListSlice';
+import {useCalendarDay} from '../../hooks/useCalendarDay';
+import {useSetting} from '../../hooks/useSetting';
 import {translate} from '../../logic/localization/localization';
+import {findDividerIndex} from '../../logic/prayers/prayerList';
 import {getItemTitle} from './listItems';
 
 export function usePrayerListEditor() {
   const dispatch = useDispatch();
   const items = useSelector(selectPrayerListItems);
+  const calendarDay = useCalendarDay();
+  const [seasonalMode] = useSetting('seasonalMode');
   const middleVisibleIndexRef = useRef(1);
   // The sheet keeps its item while it fades out.
   const [moveSheet, setMoveSheet] = useState({
@@ -45,7 +50,10 @@ export function usePrayerListEditor() {
   }, []);
 
   function addVisibleDivider() {
-    const index = middleVisibleIndexRef.current;
+    const index = findDividerIndex(items, middleVisibleIndexRef.current, {
+      calendarDay,
+      seasonalMode,
+    });
     dispatch(addDivider(index));
     AccessibilityInfo.announceForAccessibility(
       translate('prayers.editor.dividerAdded', {position: index + 1}),

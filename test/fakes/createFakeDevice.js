@@ -1,12 +1,9 @@
-export function createFakeDevice({
-  timeZone = 'Asia/Jerusalem',
-  is24HourClock = true,
-} = {}) {
+export function createFakeDevice({timeZone = 'Asia/Jerusalem'} = {}) {
   const getTimeZone = jest.fn(() => timeZone);
   return {
     getTimeZone,
     hasTimeZoneChanged: () => getTimeZone() !== timeZone,
-    is24HourClock: () => is24HourClock,
+    is24HourClock: () => true,
     getAppVersion: () => '1.0.0',
   };
 }

@@ -1,12 +1,5 @@
 import {RITES} from '../../../logic/prayers/rites';
-import {getPrayerText} from '../../../test/getPrayerText';
-
-/** Returns the rites in which the unpointed text matches the regex `pattern`. */
-function findMatchingRites(prayerId, pattern, gender = 'm') {
-  return RITES.filter(rite =>
-    new RegExp(pattern).test(getPrayerText(prayerId, {rite, gender})),
-  );
-}
+import {findMatchingRites} from '../../../test/findMatchingRites';
 
 // Each case is [description, pattern, expectedRites].
 const RITE_CASES = {
@@ -133,26 +126,26 @@ describe('gender forms', () => {
     ['intentDeclaration', 'הריני מקבלת עלי', 'f', 'm'],
   ])('%s: %s', (prayerId, pattern, gender, otherGender) => {
     test(`is in every rite for gender=${gender}`, () => {
-      expect(findMatchingRites(prayerId, pattern, gender)).toEqual(RITES);
+      expect(findMatchingRites(prayerId, pattern, {gender})).toEqual(RITES);
     });
 
     test(`is in no rite for gender=${otherGender}`, () => {
-      expect(findMatchingRites(prayerId, pattern, otherGender)).toEqual([]);
+      expect(
+        findMatchingRites(prayerId, pattern, {gender: otherGender}),
+      ).toEqual([]);
     });
   });
 
   test('SheAsani Kirtzono omits the divine name in mizrach and baladi', () => {
     expect(
-      findMatchingRites('morningBlessings', 'ברוך שעשני כרצונו', 'f'),
+      findMatchingRites('morningBlessings', 'ברוך שעשני כרצונו', {gender: 'f'}),
     ).toEqual(['mizrach', 'baladi']);
   });
 
   test('the bedtime forgiveness declaration has a feminine verb', () => {
-    expect(findMatchingRites('bedtimeShema', 'הריני מוחלת', 'f')).toEqual([
-      'mizrach',
-      'sephardi',
-      'ashkenazi',
-    ]);
+    expect(
+      findMatchingRites('bedtimeShema', 'הריני מוחלת', {gender: 'f'}),
+    ).toEqual(['mizrach', 'sephardi', 'ashkenazi']);
   });
 });
 

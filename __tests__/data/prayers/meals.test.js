@@ -1,4 +1,5 @@
 import {RITES} from '../../../logic/prayers/rites';
+import {findMatchingRites} from '../../../test/findMatchingRites';
 import {getPrayerText} from '../../../test/getPrayerText';
 
 function getGraceText(rite, conditionIds = []) {
@@ -39,9 +40,9 @@ describe('birkatHamazon', () => {
     ['ועשית עמהם נס ופלא', ['purim14'], ['mizrach']],
     ['כך עשה עמנו נסים', ['purim15'], ['baladi']],
   ])('has "%s" under conditions %j only in %j', (phrase, ids, expected) => {
-    const rites = RITES.filter(rite =>
-      getGraceText(rite, ids).includes(phrase),
-    );
+    const rites = findMatchingRites('birkatHamazon', phrase, {
+      conditionIds: ids,
+    });
     expect(rites).toEqual(expected);
   });
 
@@ -172,9 +173,9 @@ describe('meeinShalosh', () => {
     ['chanukah', []],
     ['purim14', []],
   ])('has an insert for %s only in %j', (conditionId, expected) => {
-    const rites = RITES.filter(rite =>
-      getMeeinShaloshText(rite, ['grain', conditionId]).includes('ביום'),
-    );
+    const rites = findMatchingRites('meeinShalosh', 'ביום', {
+      conditionIds: ['grain', conditionId],
+    });
     expect(rites).toEqual(expected);
   });
 });
@@ -187,9 +188,7 @@ describe('short prayers', () => {
     ['challah', 'להפריש חלה מן העסה', ['sephardi', 'ashkenazi']],
     ['travelersPrayer', 'ולסטים וחיות רעות', ['sephardi', 'ashkenazi']],
   ])('%s has "%s" only in %j', (prayerId, phrase, expected) => {
-    const rites = RITES.filter(rite =>
-      getPrayerText(prayerId, {rite}).includes(phrase),
-    );
+    const rites = findMatchingRites(prayerId, phrase);
     expect(rites).toEqual(expected);
   });
 

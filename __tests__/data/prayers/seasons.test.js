@@ -1,11 +1,6 @@
 import {RITES} from '../../../logic/prayers/rites';
+import {findMatchingRites} from '../../../test/findMatchingRites';
 import {getPrayerText} from '../../../test/getPrayerText';
-
-function findRitesWithPhrase(prayerId, phrase, options) {
-  return RITES.filter(rite =>
-    getPrayerText(prayerId, {rite, ...options}).includes(phrase),
-  );
-}
 
 /** Returns a pattern that matches a text containing `phrases` in order. */
 function createOrderPattern(phrases) {
@@ -20,9 +15,7 @@ describe('chanukahCandles', () => {
     ['מעוז צור ישועתי', ['sephardi', 'ashkenazi']],
     ['מזמור שיר חנכת הבית', ['mizrach', 'baladi']],
   ])('%s appears only in %j', (phrase, expectedRites) => {
-    expect(findRitesWithPhrase('chanukahCandles', phrase)).toEqual(
-      expectedRites,
-    );
+    expect(findMatchingRites('chanukahCandles', phrase)).toEqual(expectedRites);
   });
 
   test.each(RITES)('%s has three blessings on the first night', rite => {
@@ -35,7 +28,7 @@ describe('chanukahCandles', () => {
 
   test('no rite has Shehecheyanu after the first night', () => {
     expect(
-      findRitesWithPhrase('chanukahCandles', 'שהחינו', {
+      findMatchingRites('chanukahCandles', 'שהחינו', {
         conditionIds: ['chanukah'],
       }),
     ).toEqual([]);
@@ -87,7 +80,7 @@ describe('leavenSearch', () => {
     ['כל חמירא וחמיעא', ['sephardi', 'ashkenazi']],
     ['כשם שאני מבער חמץ', ['sephardi']],
   ])('%s appears only in %j', (phrase, expectedRites) => {
-    expect(findRitesWithPhrase('leavenSearch', phrase)).toEqual(expectedRites);
+    expect(findMatchingRites('leavenSearch', phrase)).toEqual(expectedRites);
   });
 });
 
@@ -100,7 +93,7 @@ describe('treesBlessing', () => {
     ['ואילנות טובים להנות בהם', ['ashkenazi']],
     ['ואילנות טובות ונאות כדי להנות בהן', ['baladi']],
   ])('%s appears only in %j', (phrase, expectedRites) => {
-    expect(findRitesWithPhrase('treesBlessing', phrase)).toEqual(expectedRites);
+    expect(findMatchingRites('treesBlessing', phrase)).toEqual(expectedRites);
   });
 });
 
@@ -113,7 +106,7 @@ describe('moonBlessing', () => {
     ['ועל כן נקוה', ['sephardi']],
     ['ויצמח פרקנה', ['mizrach', 'sephardi', 'baladi']],
   ])('%s appears only in %j', (phrase, expectedRites) => {
-    expect(findRitesWithPhrase('moonBlessing', phrase)).toEqual(expectedRites);
+    expect(findMatchingRites('moonBlessing', phrase)).toEqual(expectedRites);
   });
 
   test('mizrach has its passages in order', () => {
@@ -158,7 +151,7 @@ describe('moonBlessing', () => {
     const reversedPhrase = phrase.split(' ').reverse().join(' ');
 
     expect(
-      findRitesWithPhrase('moonBlessing', `${phrase} ${reversedPhrase}`),
+      findMatchingRites('moonBlessing', `${phrase} ${reversedPhrase}`),
     ).toEqual(RITES);
   });
 });

@@ -1,6 +1,7 @@
 import {CHAPTERS} from '../../../logic/psalms/chapters';
 import {getVerses} from '../../../logic/psalms/verses';
 import {readContentFile} from '../../../scripts/content/readContentFile';
+import {getGroupChapterNumbers} from '../../../test/getGroupChapterNumbers';
 import {getPrayerText} from '../../../test/getPrayerText';
 
 function getPsalmText(chapterNumber) {
@@ -19,12 +20,6 @@ function findPsalmNumbers(prayerId) {
     .filter(({index}) => index >= 0)
     .sort((first, second) => first.index - second.index)
     .map(({number}) => number);
-}
-
-function getGroupChapterNumbers(groupId) {
-  return CHAPTERS.filter(chapter => chapter.groups.includes(groupId)).map(
-    chapter => chapter.number,
-  );
 }
 
 function getSection(prayerId, sectionId) {

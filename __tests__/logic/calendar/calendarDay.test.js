@@ -1,6 +1,6 @@
-import {getCalendarDay} from '../../../logic/calendar/calendarDay';
 import {getDailyPortion} from '../../../logic/psalms/readingPlans';
 import dayCases from '../../../test/cases/day-cases.json';
+import {getCalendarDayAt} from '../../../test/getCalendarDayAt';
 
 const JERUSALEM = {
   lat: 31.769,
@@ -9,11 +9,6 @@ const JERUSALEM = {
   isWalled: true,
 };
 const LOS_ANGELES = {lat: 34.052, lon: -118.244, tz: 'America/Los_Angeles'};
-
-function getDayAt(now, {timeZone = 'Asia/Jerusalem', city = null} = {}) {
-  global.setTimeZone(timeZone);
-  return getCalendarDay({now: new Date(now), timeZone, city});
-}
 
 function formatPortion({firstChapter, lastChapter, firstVerse, lastVerse}) {
   return firstVerse
@@ -24,7 +19,7 @@ function formatPortion({firstChapter, lastChapter, firstVerse, lastVerse}) {
 test.each(dayCases)(
   'describes $now in $timeZone',
   ({now, timeZone, city, expected}) => {
-    const day = getDayAt(now, {timeZone, city});
+    const day = getCalendarDayAt(now, {timeZone, city});
 
     expect({
       ...day,
@@ -39,19 +34,23 @@ test.each(['Pacific/Auckland', 'Asia/Jerusalem', 'Pacific/Honolulu'])(
   timeZone => {
     const options = {timeZone, city: JERUSALEM};
 
-    expect(getDayAt('2026-12-10T16:34+02:00', options).hebrewDay).toBe(30);
-    expect(getDayAt('2026-12-10T16:37+02:00', options).hebrewDay).toBe(1);
+    expect(getCalendarDayAt('2026-12-10T16:34+02:00', options).hebrewDay).toBe(
+      30,
+    );
+    expect(getCalendarDayAt('2026-12-10T16:37+02:00', options).hebrewDay).toBe(
+      1,
+    );
   },
 );
 
 test('keeps the date of a city whose civil date is behind the device', () => {
   const options = {timeZone: 'Australia/Melbourne', city: LOS_ANGELES};
 
-  expect(getDayAt('2026-12-11T09:00+11:00', options).weekday).toBe(5);
+  expect(getCalendarDayAt('2026-12-11T09:00+11:00', options).weekday).toBe(5);
 });
 
 test('gives Jerusalem the Purim insert when 15 Adar is Shabbat', () => {
-  const day = getDayAt('2025-03-15T10:00+02:00', {city: JERUSALEM});
+  const day = getCalendarDayAt('2025-03-15T10:00+02:00', {city: JERUSALEM});
 
   expect(day.insertIds).toEqual(['purim15', 'shabbat']);
 });
@@ -62,7 +61,7 @@ test.each([
   ['Europe/London', JERUSALEM, true],
   ['Asia/Jerusalem', LOS_ANGELES, false],
 ])('in %s with city %j, isIsrael is %s', (timeZone, city, expected) => {
-  const day = getDayAt('2027-04-23T10:00Z', {timeZone, city});
+  const day = getCalendarDayAt('2027-04-23T10:00Z', {timeZone, city});
 
   expect(day.isIsrael).toBe(expected);
 });
@@ -72,7 +71,7 @@ test.each([
   ['16:00', null, ['chanukah', 'shabbat']],
   ['16:00', JERUSALEM, null],
 ])('at %s with city %j, the evening inserts are %j', (time, city, expected) => {
-  const day = getDayAt(`2027-12-24T${time}+02:00`, {city});
+  const day = getCalendarDayAt(`2027-12-24T${time}+02:00`, {city});
 
   expect(day.eveningInsertIds).toEqual(expected);
 });
@@ -85,7 +84,7 @@ test.each([
   ['19:00', JERUSALEM, 3],
   ['19:30', JERUSALEM, null],
 ])('at %s with city %j, the daytime Omer is %s', (time, city, expected) => {
-  const day = getDayAt(`2027-04-25T${time}+03:00`, {city});
+  const day = getCalendarDayAt(`2027-04-25T${time}+03:00`, {city});
 
   expect(day.omerDaytimeNumber).toBe(expected);
 });
@@ -98,5 +97,5 @@ test.each([
   ['2027-06-10T09:00+03:00', ['omer']],
   ['2027-06-11T09:00+03:00', []],
 ])('at %s the seasons are %j', (now, expected) => {
-  expect(getDayAt(now).seasonIds).toEqual(expected);
+  expect(getCalendarDayAt(now).seasonIds).toEqual(expected);
 });

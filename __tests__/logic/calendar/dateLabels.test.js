@@ -1,15 +1,10 @@
-import {getCalendarDay} from '../../../logic/calendar/calendarDay';
 import {
   formatCivilDate,
   formatHebrewDate,
   getOccasionLabels,
 } from '../../../logic/calendar/dateLabels';
 import {getNextSeasonStart} from '../../../logic/calendar/seasons';
-
-function getDayOn(civilDate, timeZone = 'Asia/Jerusalem') {
-  const now = new Date(`${civilDate}T10:00`);
-  return getCalendarDay({now, timeZone, city: null});
-}
+import {getCalendarDayAt} from '../../../test/getCalendarDayAt';
 
 test.each([
   ['2026-12-10', 'ל׳ בכסלו תשפ״ז'],
@@ -17,11 +12,13 @@ test.each([
   ['2027-03-23', 'י״ד באדר ב׳ תשפ״ז'],
   ['2028-03-12', 'י״ד באדר תשפ״ח'],
 ])('formats %s as %s', (civilDate, expected) => {
-  expect(formatHebrewDate(getDayOn(civilDate))).toBe(expected);
+  expect(formatHebrewDate(getCalendarDayAt(`${civilDate}T10:00`))).toBe(
+    expected,
+  );
 });
 
 test('formats a civil date in Hebrew', () => {
-  const {dayNumber} = getDayOn('2026-12-10');
+  const {dayNumber} = getCalendarDayAt('2026-12-10T10:00');
 
   expect(formatCivilDate(dayNumber)).toBe('10 בדצמבר 2026');
 });
@@ -35,7 +32,9 @@ test.each([
   ['2027-10-24', 'Europe/London', ['שמחת תורה']],
   ['2027-10-24', 'Asia/Jerusalem', []],
 ])('names the occasions of %s in %s', (civilDate, timeZone, expected) => {
-  expect(getOccasionLabels(getDayOn(civilDate, timeZone))).toEqual(expected);
+  expect(
+    getOccasionLabels(getCalendarDayAt(`${civilDate}T10:00`, {timeZone})),
+  ).toEqual(expected);
 });
 
 test.each([
@@ -44,7 +43,10 @@ test.each([
   ['trees', '2027-06-01', 'א׳ בניסן תשפ״ח'],
   ['leaven', '2025-01-08', 'י״ג בניסן תשפ״ה'],
 ])('the %s season after %s starts on %s', (seasonId, civilDate, expected) => {
-  const start = getNextSeasonStart(seasonId, getDayOn(civilDate));
+  const start = getNextSeasonStart(
+    seasonId,
+    getCalendarDayAt(`${civilDate}T10:00`),
+  );
 
   expect(formatHebrewDate(start)).toBe(expected);
 });

@@ -1,17 +1,10 @@
-import {getCalendarDay} from '../../../logic/calendar/calendarDay';
 import {getPrayerCaption} from '../../../logic/prayers/prayerCaptions';
 import {
   formatOmerSefirah,
   formatSeasonStart,
+  getSeasonNotice,
 } from '../../../logic/prayers/seasonLabels';
-
-function getDayAt(localTime) {
-  return getCalendarDay({
-    now: new Date(localTime),
-    timeZone: 'Asia/Jerusalem',
-    city: null,
-  });
-}
+import {getCalendarDayAt} from '../../../test/getCalendarDayAt';
 
 test.each([
   ['birkatHamazon', '2026-12-10T10:00', 'היום: על הניסים, יעלה ויבוא'],
@@ -35,10 +28,15 @@ test.each([
   ['omerCount', '2027-06-10T10:00', 'היום האחרון לספירה, הערב חג השבועות'],
   ['omerCount', '2026-12-10T10:00', 'מפסח עד שבועות'],
   ['leavenSearch', '2027-04-20T19:30', 'הערב בודקים את החמץ'],
-  ['leavenSearch', '2027-04-21T09:00', 'היום מבערים את החמץ'],
+  ['leavenSearch', '2027-04-21T09:00', 'זמן ביעור החמץ: י״ד בניסן בבוקר'],
+  ['leavenSearch', '2027-04-21T17:00', 'זמן ביעור החמץ: י״ד בניסן בבוקר'],
+  ['leavenSearch', '2027-04-21T21:00', 'זמן ביעור החמץ: י״ד בניסן בבוקר'],
+  ['leavenSearch', '2025-04-11T09:00', 'זמן ביעור החמץ: י״ג בניסן בבוקר'],
+  ['treesBlessing', '2027-04-07T10:00', 'מברכים בחודש ניסן, שמתחיל רק הערב'],
+  ['treesBlessing', '2027-05-07T21:00', 'מברכים בחודש ניסן, שסופו היום בשקיעה'],
   ['treesBlessing', '2027-04-21T09:00', 'בחודש ניסן, על אילנות פורחים'],
 ])('the caption of %s at %s is %s', (prayerId, localTime, expectedCaption) => {
-  const calendarDay = getDayAt(localTime);
+  const calendarDay = getCalendarDayAt(localTime);
 
   expect(getPrayerCaption(prayerId, {calendarDay, rite: 'sephardi'})).toBe(
     expectedCaption,
@@ -46,7 +44,7 @@ test.each([
 });
 
 test('the caption omits an insert that the rite lacks', () => {
-  const calendarDay = getDayAt('2026-12-10T10:00');
+  const calendarDay = getCalendarDayAt('2026-12-10T10:00');
 
   expect(getPrayerCaption('meeinShalosh', {calendarDay, rite: 'baladi'})).toBe(
     'על המחיה, על הגפן ועל העץ',
@@ -65,12 +63,21 @@ test.each([
 });
 
 test.each([
-  ['omer', 'הספירה מתחילה באור לט״ז בניסן, 22 באפריל 2027 בערב.'],
-  ['chanukah', 'את הנר הראשון מדליקים באור לכ״ה בכסלו, 24 בדצמבר 2027 בערב.'],
-  ['leaven', 'את החמץ בודקים באור לי״ד בניסן, 20 באפריל 2027 בערב.'],
+  ['omer', 'הספירה מתחילה ב־22 באפריל 2027 בערב (אור לט״ז בניסן).'],
+  ['chanukah', 'את הנר הראשון מדליקים ב־24 בדצמבר 2027 בערב (אור לכ״ה בכסלו).'],
+  ['leaven', 'את החמץ בודקים ב־20 באפריל 2027 בערב (אור לי״ד בניסן).'],
   ['trees', 'מברכים בחודש ניסן, החל מ־8 באפריל 2027.'],
 ])('says when the %s season begins', (season, expectedText) => {
-  expect(formatSeasonStart(season, getDayAt('2027-01-08T10:00'))).toBe(
+  expect(formatSeasonStart(season, getCalendarDayAt('2027-01-08T10:00'))).toBe(
     expectedText,
   );
+});
+
+test.each([
+  ['trees', '2027-04-08T10:00'],
+  ['leaven', '2027-04-20T10:00'],
+  ['omer', '2027-04-22T10:00'],
+  ['chanukah', '2026-12-10T10:00'],
+])('the %s season needs no notice at %s', (season, localTime) => {
+  expect(getSeasonNotice(season, getCalendarDayAt(localTime))).toBeNull();
 });

@@ -4,6 +4,7 @@ import {
   arrangePrayerList,
   countDividers,
   deleteDivider,
+  findDividerIndex,
   getSeasonalPrayerIds,
   insertDivider,
   moveItem,
@@ -109,6 +110,22 @@ describe('editing', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+});
+
+describe('findDividerIndex', () => {
+  const listOptions = {calendarDay: ORDINARY_DAY, seasonalMode: 'auto'};
+
+  test.each([
+    ['keeps an index between listed prayers', ['tzitzit', 'challah'], 1],
+    ['skips a prayer out of season', ['omerCount', 'tzitzit', 'challah'], 2],
+    ['skips a hidden prayer', ['tefillin', 'tzitzit', 'challah'], 2],
+    ['skips a divider', ['tzitzit', 'divider1', 'challah', 'songOfSongs'], 3],
+    ['keeps the index if one prayer is listed', ['tzitzit', 'omerCount'], 1],
+  ])('%s', (_, ids, expectedIndex) => {
+    const items = createPrayerListItems(ids, ['tefillin']);
+
+    expect(findDividerIndex(items, 1, listOptions)).toBe(expectedIndex);
   });
 });
 

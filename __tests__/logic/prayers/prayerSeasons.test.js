@@ -1,5 +1,5 @@
-import {getCalendarDay} from '../../../logic/calendar/calendarDay';
 import {getInitialNightNumber} from '../../../logic/prayers/prayerSeasons';
+import {getCalendarDayAt} from '../../../test/getCalendarDayAt';
 
 test.each([
   ['chanukah', 'tonight in season', '2026-12-10T10:00', 7],
@@ -7,11 +7,7 @@ test.each([
   ['omer', 'the last night on the last day', '2027-06-10T10:00', 49],
   ['omer', 'the first night out of season', '2026-12-10T10:00', 1],
 ])('%s opens on %s', (season, _, localTime, expectedNightNumber) => {
-  const calendarDay = getCalendarDay({
-    now: new Date(localTime),
-    timeZone: 'Asia/Jerusalem',
-    city: null,
-  });
+  const calendarDay = getCalendarDayAt(localTime);
 
   expect(getInitialNightNumber(season, calendarDay)).toBe(expectedNightNumber);
 });

@@ -5,12 +5,7 @@ import {
   GROUP_IDS,
   TOPIC_IDS,
 } from '../../../logic/psalms/chapters';
-
-function getGroupChapterNumbers(groupId) {
-  return CHAPTERS.filter(chapter => chapter.groups.includes(groupId)).map(
-    chapter => chapter.number,
-  );
-}
+import {getGroupChapterNumbers} from '../../../test/getGroupChapterNumbers';
 
 test('lists chapters 1 to 150 in order', () => {
   expect(CHAPTERS.map(chapter => chapter.number)).toEqual(

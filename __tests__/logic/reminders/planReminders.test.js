@@ -49,14 +49,14 @@ describe('silence', () => {
     ['16:00', '2026-12-11', false],
     ['20:00', '2026-12-12', false],
     ['20:01', '2026-12-12', true],
-  ])('with no sun times, %s on %s rings: %s', (time, date, expected) => {
+  ])('with no sun times, %s on %s is scheduled: %s', (time, date, expected) => {
     expect(getDates({timeZone: 'UTC', time}).includes(date)).toBe(expected);
   });
 
   test.each([
     ['01:00', false],
     ['01:01', true],
-  ])('with no nightfall, %s on Sunday rings: %s', (time, expected) => {
+  ])('with no nightfall, %s on Sunday is scheduled: %s', (time, expected) => {
     const now = '2027-06-19T12:00';
     const dates = getDates({now, timeZone: 'Europe/Stockholm', time});
 
@@ -87,7 +87,7 @@ describe('silence', () => {
   test.each([
     ['14:59', true],
     ['15:00', false],
-  ])('with inexact alarms, %s on Friday rings: %s', (time, expected) => {
+  ])('with inexact alarms, %s on Friday is scheduled: %s', (time, expected) => {
     const dates = getDates({time, hasExactAlarms: false});
 
     expect(dates.includes('2026-12-11')).toBe(expected);

@@ -2,6 +2,7 @@ import {planReminders} from '../../../logic/reminders/planReminders';
 import {createReminderScheduler} from '../../../logic/reminders/reminderScheduler';
 import {DEFAULT_REMINDER_SETTINGS} from '../../../logic/reminders/reminderSettings';
 import {createFakeNotifications} from '../../../test/fakes/createFakeNotifications';
+import {flushPromises} from '../../../test/flushPromises';
 
 async function createScheduledSetup() {
   const notifications = createFakeNotifications();
@@ -26,8 +27,6 @@ function failForFirstId(notifications, methodName) {
       : method(id, ...rest);
   return failingId;
 }
-
-const flushPromises = () => new Promise(setImmediate);
 
 test('replaces the pending reminders after a change', async () => {
   const {notifications, inputs, reschedule} = await createScheduledSetup();

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import {SEASON_IDS} from '../../../logic/calendar/seasons';
+import {getSeasonDayCount, SEASON_IDS} from '../../../logic/calendar/seasons';
 import {CONDITION_IDS} from '../../../logic/prayers/conditions';
 import {GENDERS, RITES} from '../../../logic/prayers/rites';
+import {CHAPTER_COUNT} from '../../../logic/psalms/readingPlans';
 
 function createChoiceSchema(name, options) {
   return v.picklist(options, issue => `unknown ${name} ${issue.received}`);
@@ -34,9 +35,9 @@ export const VALUE_SCHEMAS = {
   instruction: TITLE_SCHEMA,
   text: STRING_SCHEMA,
   scripture: v.union([STRING_SCHEMA, createListSchema(STRING_SCHEMA)]),
-  nights: v.pipe(v.array(STRING_SCHEMA), v.length(49)),
+  nights: v.pipe(v.array(STRING_SCHEMA), v.length(getSeasonDayCount('omer'))),
   chapters: createListSchema(
-    v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(150)),
+    v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(CHAPTER_COUNT)),
   ),
 };
 

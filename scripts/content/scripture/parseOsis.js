@@ -3,10 +3,10 @@ import {SaxesParser} from 'saxes';
 // Whitespace in the XML is indentation, so only these elements break a line
 // or separate words.
 const SEPARATOR_BY_ELEMENT = {l: '\n', lb: ' ', cell: ' ', p: ' '};
-const UNREAD_ELEMENTS = ['note', 'title'];
+const SKIPPED_ELEMENTS = ['note', 'title'];
 
-function isUnread({name, attributes}) {
-  return UNREAD_ELEMENTS.includes(name) || attributes.type === 'x-ketiv';
+function isSkippedElement({name, attributes}) {
+  return SKIPPED_ELEMENTS.includes(name) || attributes.type === 'x-ketiv';
 }
 
 /**
@@ -23,7 +23,7 @@ export function parseOsis(xml) {
   let unreadDepth = 0;
 
   parser.on('opentag', tag => {
-    if (isUnread(tag)) {
+    if (isSkippedElement(tag)) {
       unreadDepth += 1;
     } else if (tag.name === 'verse' && tag.attributes.sID) {
       text = '';
@@ -32,7 +32,7 @@ export function parseOsis(xml) {
     }
   });
   parser.on('closetag', tag => {
-    if (isUnread(tag)) {
+    if (isSkippedElement(tag)) {
       unreadDepth -= 1;
     }
     text += SEPARATOR_BY_ELEMENT[tag.name] ?? '';
