@@ -130,7 +130,7 @@ describe('other modes', () => {
   test.each([
     ['gematria', '23', 23],
     ['words', 'תיקון הכללי', 16],
-    ['words', 'שיר של פגעים', 91],
+    ['words', 'תיקון חצות', 20],
   ])('%s offers the mode that finds %s', async (mode, query, chapterNumber) => {
     await renderSearch({mode, query});
 

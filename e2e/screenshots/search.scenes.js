@@ -25,7 +25,7 @@ function captureSearch(
 captureSearch('before-typing', {});
 captureSearch('results', {query: 'ירושלים', filters: ['book.5']});
 captureSearch('approximate', {query: 'אשא עיניי אל השמיים'});
-captureSearch('name-mode-offer', {query: 'שיר של פגעים'});
+captureSearch('name-mode-offer', {query: 'תיקון חצות'});
 captureSearch('not-hebrew', {query: 'David'});
 captureSearch('too-short', {query: 'א'});
 captureSearch('too-long', {query: 'הללויה '.repeat(15)});
