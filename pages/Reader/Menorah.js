@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import Stepper from '../../components/inputs/Stepper';
 import Text from '../../components/text/Text';
 import {useContentWidth} from '../../hooks/useContentWidth';

@@ -5,6 +5,7 @@ import Button from '../../components/buttons/Button';
 import Text from '../../components/text/Text';
 import {calculateGematria} from '../../logic/hebrew/gematria';
 import {translate} from '../../logic/localization/localization';
+import {applyNameInput, splitName} from '../../logic/psalms/nameInput';
 import {isInPsalms} from '../../logic/search/runSearch';
 import {formatFilter} from './filterLabels';
 
@@ -30,7 +31,9 @@ function formatSummary({mode, query, status, results}) {
 }
 
 function getNotice({mode, query, results: [firstResult]}) {
-  const hasSeveralNames = mode === 'nameVerse' && /\S\s+[א-ת]/.test(query);
+  const hasSeveralNames =
+    mode === 'nameVerse' &&
+    splitName(applyNameInput('', query).name).length > 1;
   return [
     firstResult.isApproximate && 'approximate',
     !isInPsalms(firstResult) && 'otherBooks',
