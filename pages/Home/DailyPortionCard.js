@@ -5,6 +5,7 @@ import Button from '../../components/buttons/Button';
 import Card from '../../components/lists/Card';
 import Text from '../../components/text/Text';
 import {selectPortionRecords} from '../../data/store/progressSlice';
+import {useAppTheme} from '../../hooks/useAppTheme';
 import {useTodaysPortionKey} from '../../hooks/useTodaysPortionKey';
 import {translate} from '../../logic/localization/localization';
 import {
@@ -18,6 +19,9 @@ import {
 } from '../../logic/psalms/psalmLabels';
 import {SPACING} from '../../styles/tokens';
 import ProgressRing from './ProgressRing';
+
+// In a narrower column the title shrinks, so that its range stays on one line.
+const FULL_TITLE_WIDTH = 390;
 
 function formatPortionSize(portion) {
   const {chapterCount, verseCount, minuteCount} = getPortionSize(portion);
@@ -37,6 +41,9 @@ function getButtonLabel({isComplete, resumePosition}) {
 
 export default function DailyPortionCard() {
   const navigation = useNavigation();
+  const {display, interfaceTextScale} = useAppTheme();
+  const titleScale =
+    interfaceTextScale * Math.min(1, display.contentWidth / FULL_TITLE_WIDTH);
   const portionKey = useTodaysPortionKey();
   const portionRecords = useSelector(selectPortionRecords);
   const portion = getPortion(portionKey);
@@ -51,7 +58,11 @@ export default function DailyPortionCard() {
               plan: translate(`psalms.plans.${portionKey.plan}`),
             })}
           </Text>
-          <Text testID="home.dailyPortion" role="heading" variant="display">
+          <Text
+            testID="home.dailyPortion"
+            role="heading"
+            variant="display"
+            scale={titleScale}>
             {formatPortionTitle(portion)}
           </Text>
           <Text
