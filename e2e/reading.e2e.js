@@ -84,6 +84,15 @@ test.describe('pinching at 119:97', () => {
     expect(await getFontSize(page.getByTestId('reader.verse.100'))).toBe(23);
   });
 
+  test('leaves the text fully visible after release', async ({page, touch}) => {
+    await spreadFingers(touch);
+    await touch.release();
+
+    const zoomLayer = page.getByTestId('reader.zoomLayer');
+    await expect(zoomLayer).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+    await expect(zoomLayer).toHaveCSS('opacity', '1');
+  });
+
   test('keeps the focal verse under the fingers', async ({page, touch}) => {
     const focalVerseId = await getVerseIdAt(page, FOCAL_Y);
 
