@@ -11,7 +11,6 @@ module.exports = defineConfig({
   expect: {timeout: 15000},
   fullyParallel: true,
   workers: 2,
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL,

@@ -1,6 +1,7 @@
 import './enableRtl';
 import './enableFontScale';
 import './enableLongPressDrag';
+import './enableUnscaledListMeasurement';
 import {AppRegistry, StyleSheet, View} from 'react-native';
 import App from '../App';
 import {name as appName} from '../app.json';
